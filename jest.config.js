@@ -1,0 +1,36 @@
+// These ship ES modules, JSX or Flow.
+const untranspiled = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@gluestack-.*',
+  '@shopify',
+  'lucide-react-native',
+  'standard-navigation',
+  'd3-.*',
+  'internmap',
+];
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+      testMatch: ['**/*.test.ts?(x)'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test-support/nativeEdge.ts'],
+      transform: { '\\.(jsx?|mjs|tsx?)$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `node_modules/(?!(${untranspiled.join('|')})/)`,
+      ],
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+    },
+    '<rootDir>/relay/jest.config.js',
+  ],
+};

@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const ASSISTANT_RELAY_URL: string | undefined;
+}

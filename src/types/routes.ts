@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  /** `lat`, `lng` and `zoom` come from an address, unchecked. `show` is a code to frame. */
+  Map: { lat?: string; lng?: string; zoom?: string; show?: string } | undefined;
+  Countries: undefined;
+  Assistant: undefined;
+  Stats: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CountryDetail: { iso2: string };
+  StampSheet: { iso2: string; stampId?: string };
+  RandomPicker: undefined;
+  CountryChooser: undefined;
+  ChatHistory: undefined;
+  Credits: undefined;
+  NotFound: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
