@@ -1,0 +1,15 @@
+import borders from '../../assets/map/borders.json';
+import polygons from '../../assets/map/polygons.json';
+import type { Box } from './geometry';
+
+/** A polygon or a stretch of border, with its path data at two levels of detail. */
+export type Piece = readonly [
+  code: string,
+  box: Box,
+  /** Empty for an islet too small to show. */
+  medium: string,
+  fine: string,
+];
+
+export const POLYGONS = polygons as unknown as readonly Piece[];
+export const BORDERS = borders as unknown as readonly Piece[];
