@@ -22,7 +22,9 @@ export async function listen(
     getRequestListener(respond),
   );
   const underWay = new Set<ServerResponse>();
-  server.on('request', (_, response) => {
+  server.prependListener('request', (_, response) => {
+    // While stopping, a kept-alive connection must not go on bringing work.
+    response.shouldKeepAlive &&= server.listening;
     underWay.add(response);
     response.once('close', () => underWay.delete(response));
   });
@@ -40,7 +42,9 @@ export async function listen(
     url: `http://${address}:${bound.port}`,
     async close() {
       server.close();
-      await Promise.all([...underWay].map(response => once(response, 'close')));
+      for (const response of underWay) {
+        await once(response, 'close');
+      }
       server.closeAllConnections();
     },
   };
