@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">CountryVisitTracker</string>
+    <string name="app_name">Country Visits</string>
 </resources>

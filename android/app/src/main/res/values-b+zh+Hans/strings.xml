@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">旅行足迹</string>
+</resources>
