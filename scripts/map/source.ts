@@ -94,7 +94,7 @@ function toGrid(rings: Rings): Rings {
     ring.map(([lng, lat]) => project({ lat, lng })),
   );
   const xs = projected[0].map(({ x }) => x).sort((a, b) => a - b);
-  const middle = xs[xs.length >> 1];
+  const middle = xs[Math.floor(xs.length / 2)];
   const unwrap = (x: number) =>
     x + WORLD_WIDTH * Math.round((middle - x) / WORLD_WIDTH);
   return projected.map(ring =>

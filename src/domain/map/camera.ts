@@ -59,6 +59,12 @@ export function keepOnMap({ x, y, zoom }: Camera): Camera {
   return { x: clamp(x, 0, WORLD_WIDTH), y: clamp(y, 0, WORLD_HEIGHT), zoom };
 }
 
+/** Moves the view by screen points, within hard limits. */
+export function shift({ x, y, zoom }: Camera, by: Point) {
+  'worklet';
+  return keepOnMap({ x: x + by.x / zoom, y: y + by.y / zoom, zoom });
+}
+
 /** Zooms about a screen point, within hard limits. */
 export function zoomAbout(
   camera: Camera,

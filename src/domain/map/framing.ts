@@ -22,6 +22,8 @@ export type Region = 'world' | Continent;
 export type Subject =
   { region: Region } | { country: string } | { place: LatLng; zoom: number };
 
+export const WORLD: Subject = { region: 'world' };
+
 export const MAX_ZOOM = 64;
 
 /** Any closer, and a small country is shown with nothing around it to say where it is. */

@@ -32,6 +32,7 @@ export function grow(box: Box, by: number): Box {
 }
 
 export function overlaps(a: Box, b: Box) {
+  'worklet';
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
 

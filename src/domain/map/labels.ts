@@ -76,7 +76,7 @@ function roomFrom(land: Land, width: number) {
 const byImportance = (a: Land, b: Land) =>
   Number(b.isCountry) - Number(a.isCountry) || b.size - a.size;
 
-export function placeLabels(language: Language, fontScale: number): Label[] {
+function placeAll(language: Language, fontScale: number): Label[] {
   const taken: Marker[] = DOTTED.map(land => ({
     land,
     box: boxAround({ x: 0, y: 0 }, DOT_RADIUS),
@@ -98,4 +98,15 @@ export function placeLabels(language: Language, fontScale: number): Label[] {
     taken.push(label);
     return label;
   });
+}
+
+let placed: { key: string; labels: Label[] } | undefined;
+
+/** Every land's label. The same objects come back until the language or text size changes. */
+export function placeLabels(language: Language, fontScale: number) {
+  const key = `${language} ${fontScale}`;
+  if (placed?.key !== key) {
+    placed = { key, labels: placeAll(language, fontScale) };
+  }
+  return placed.labels;
 }

@@ -16,7 +16,10 @@ export interface Sheet {
 const MARGIN = 0.25;
 
 /** With room for the islands that lie across the cut. */
-export const WHOLE_MAP: Box = [-1, 0, WORLD_WIDTH + 1, WORLD_HEIGHT];
+const WHOLE_MAP: Box = [-1, 0, WORLD_WIDTH + 1, Math.ceil(WORLD_HEIGHT)];
+
+/** The whole world, drawn once. */
+export const BACKDROP: Sheet = { box: WHOLE_MAP, zoom: COARSE_UP_TO };
 
 /** The map units that the view shows, with a margin in shares of the view. */
 export function viewBox(camera: Camera, view: Size, margin: number): Box {
@@ -44,6 +47,14 @@ export function cutOut({ box, zoom }: Sheet, wanted: Box): Sheet {
 export function sheetFor(camera: Camera, view: Size): Sheet {
   const box = viewBox(camera, view, MARGIN);
   return cutOut({ box, zoom: camera.zoom }, WHOLE_MAP);
+}
+
+/** Points. */
+export function sheetSize({ box, zoom }: Sheet): Size {
+  return {
+    width: Math.round((box[2] - box[0]) * zoom),
+    height: Math.round((box[3] - box[1]) * zoom),
+  };
 }
 
 /** The share of the map in view that a sheet covers, from 0 to 1. */

@@ -1,0 +1,153 @@
+import { useMemo } from 'react';
+import { Gesture, type TouchData } from 'react-native-gesture-handler';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { drag, pinch, zoomAbout } from '../../../domain/map/camera';
+import { fling, stepTo } from '../../../domain/map/flight';
+import {
+  worldCamera,
+  zoomRange,
+  type Stage,
+} from '../../../domain/map/framing';
+import { distance, type Point } from '../../../domain/map/geometry';
+import { gripOf } from '../utils/grip';
+import type { CameraRig } from './useCamera';
+import type { Taps } from './useTaps';
+
+/** Points that a finger may slip and still tap. */
+const TAP_SLOP = 8;
+/** Points a second. */
+const SLOWEST_FLING = 150;
+/** Milliseconds. No fling follows a finger that rested this long, or a pinch this recent. */
+const FLING_WINDOW = 100;
+
+// Platforms list touches in different orders.
+const inOrder = (touches: TouchData[]) => {
+  'worklet';
+  return touches.slice().sort((a, b) => a.id - b.id);
+};
+
+/**
+ * One recogniser, read through its raw touches. Separate pan and pinch recognisers each
+ * swallow the movement before they activate, so the map would slip under the fingers.
+ */
+export function useMapGesture(
+  rig: CameraRig,
+  stage: Stage,
+  taps: Taps,
+  onGrab: () => void,
+) {
+  const reducedMotion = useReducedMotion();
+  const grip = useSharedValue(gripOf([]));
+  const mayTap = useSharedValue(false);
+  const draggedAt = useSharedValue(0);
+  const pinched = useSharedValue({ at: 0, x: 0, y: 0 });
+
+  return useMemo(() => {
+    const { current, isFlying, hold, settle, fly } = rig;
+    const { press, lift, cancel } = taps;
+    const range = zoomRange(stage);
+    const world = worldCamera(stage);
+
+    const grab = () => {
+      'worklet';
+      if (mayTap.value) {
+        mayTap.value = false;
+        scheduleOnRN(cancel);
+        scheduleOnRN(onGrab);
+      }
+    };
+
+    const release = (velocity: Point) => {
+      'worklet';
+      const camera = current();
+      const now = Date.now();
+      const flung =
+        !reducedMotion &&
+        Math.hypot(velocity.x, velocity.y) > SLOWEST_FLING &&
+        now - draggedAt.value < FLING_WINDOW &&
+        now - pinched.value.at > FLING_WINDOW;
+      // The margins keep rounding from counting as a pinch past the limit.
+      if (camera.zoom < range.min * 0.999) {
+        fly(stepTo(camera, world));
+      } else if (camera.zoom > range.max * 1.001) {
+        fly(stepTo(camera, zoomAbout(camera, stage, pinched.value, 1, range)));
+      } else if (flung) {
+        fly(fling(camera, velocity));
+      } else {
+        settle();
+      }
+    };
+
+    return Gesture.Pan()
+      .withTestId('world-map')
+      .minDistance(0)
+      .activeCursor('grabbing')
+      .onTouchesDown(event => {
+        const next = gripOf(inOrder(event.allTouches));
+        if (grip.value.fingers === 0) {
+          const stopsFlight = isFlying();
+          const camera = current();
+          hold(camera);
+          mayTap.value = true;
+          scheduleOnRN(press, next, camera, stopsFlight);
+          if (stopsFlight) {
+            scheduleOnRN(onGrab);
+          }
+        }
+        if (next.fingers > 1) {
+          grab();
+        }
+        grip.value = next;
+      })
+      .onTouchesMove(event => {
+        const from = grip.value;
+        const to = gripOf(inOrder(event.allTouches));
+        if (mayTap.value && distance(from, to) < TAP_SLOP) {
+          return;
+        }
+        grab();
+        grip.value = to;
+        if (from.fingers !== to.fingers) {
+          return;
+        }
+        if (from.span > 0 && to.span > 0) {
+          hold(pinch(current(), stage, from, to, to.span / from.span, range));
+          pinched.value = { at: Date.now(), x: to.x, y: to.y };
+        } else {
+          hold(drag(current(), to.x - from.x, to.y - from.y));
+          draggedAt.value = Date.now();
+        }
+      })
+      .onTouchesUp(event => {
+        // Some platforms still list the lifted finger.
+        const lifted = event.changedTouches.map(touch => touch.id);
+        grip.value = gripOf(
+          inOrder(event.allTouches).filter(({ id }) => !lifted.includes(id)),
+        );
+        if (mayTap.value) {
+          mayTap.value = false;
+          scheduleOnRN(lift);
+        }
+      })
+      .onFinalize(event => {
+        // The system took the touch away before the finger lifted.
+        if (mayTap.value) {
+          mayTap.value = false;
+          scheduleOnRN(cancel);
+        }
+        grip.value = gripOf([]);
+        release({ x: event.velocityX, y: event.velocityY });
+      });
+  }, [
+    rig,
+    stage,
+    taps,
+    onGrab,
+    reducedMotion,
+    grip,
+    mayTap,
+    draggedAt,
+    pinched,
+  ]);
+}

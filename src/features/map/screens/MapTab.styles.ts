@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { floatingShadow, space } from '../../../theme/measures';
+import { themedStyles } from '../../../theme/themedStyles';
+
+// Touches between the controls belong to the map.
+const open = { pointerEvents: 'box-none' } as const;
+
+export const useStyles = themedStyles(palette => ({
+  screen: { flex: 1, backgroundColor: palette.mapSea, overflow: 'hidden' },
+  statusBarShade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: palette.mapSea,
+    opacity: 0.85,
+    pointerEvents: 'none',
+  },
+  overlays: { ...open, flex: 1 },
+  header: { ...open, gap: space.xs, paddingTop: space.row },
+  wideHeader: { flexDirection: 'row', alignItems: 'center', gap: 0 },
+  progress: { ...open, marginHorizontal: space.m },
+  wideProgress: { width: '42%', marginRight: 0 },
+  regions: open,
+  wideRegions: { flex: 1 },
+  body: { ...open, flex: 1, justifyContent: 'flex-end' },
+  // What is framed may reach beside the zoom buttons, but not under the legend's row.
+  gap: { ...StyleSheet.absoluteFill, bottom: 96, pointerEvents: 'none' },
+  // In landscape there is room between the legend and the buttons.
+  wideGap: { top: space.s, bottom: space.s },
+  footer: {
+    ...open,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.s,
+    padding: space.m,
+    paddingTop: 0,
+  },
+  actions: { ...open, flexShrink: 1, alignItems: 'flex-end', gap: space.row },
+  surprise: { maxWidth: '100%', boxShadow: floatingShadow },
+}));
