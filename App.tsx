@@ -1,45 +1,53 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
-
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
+  initialWindowMetrics,
   SafeAreaProvider,
-  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { StorageProblemScreen } from './src/components/common/StorageProblemScreen';
+import { ToastHost } from './src/components/common/toast';
+import { useLook } from './src/hooks/useLook';
+import { RootStack } from './src/navigation/RootStack';
+import { startApp, useLifecycle } from './src/store/lifecycle';
+import { themedStyles } from './src/theme/themedStyles';
+import { ThemeProvider } from './src/theme/ThemeProvider';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+function Page() {
+  const styles = useStyles();
+  const phase = useLifecycle(state => state.phase);
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <GestureHandlerRootView style={styles.page}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {phase === 'ready' && <RootStack />}
+        {typeof phase === 'object' && (
+          <StorageProblemScreen problem={phase.problem} onRetry={startApp} />
+        )}
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
+function ThemedPage() {
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <ThemeProvider scheme={useLook()}>
+      <Page />
+    </ThemeProvider>
   );
 }
 
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
+export default function App() {
+  const starting = useLifecycle(state => state.phase === 'starting');
+  useEffect(() => {
+    // Android can mount the app again in a process that has started already.
+    if (starting) {
+      void startApp();
+    }
+  }, [starting]);
+  // Nothing is drawn until the theme is known, so that the first frame has the right one.
+  return starting ? null : <ThemedPage />;
+}
 
-export default App;
+const useStyles = themedStyles(palette => ({
+  page: { flex: 1, backgroundColor: palette.page },
+}));

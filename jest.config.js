@@ -18,7 +18,7 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',
-      roots: ['<rootDir>/__tests__', '<rootDir>/src'],
+      roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/scripts'],
       testMatch: ['**/*.test.ts?(x)'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test-support/nativeEdge.ts'],

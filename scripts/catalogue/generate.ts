@@ -1,5 +1,6 @@
 // Writes the catalogue, and the search index that holds other names and sort ranks.
 import codeMappings from 'cldr-core/supplemental/codeMappings.json';
+import { Converter } from 'opencc-js';
 import { emitGenerated, jsonRows } from '../generated';
 import { labelPoint } from '../map/labelPoints';
 import { allCldrNames, cldrNames } from './cldrNames';
@@ -43,6 +44,21 @@ const order = {
 const codes: Record<string, { _alpha3?: string; _numeric?: string }> =
   codeMappings.supplemental.codeMappings;
 
+const toSimplified = Converter({ from: 'tw', to: 'cn' });
+const toTraditional = Converter({ from: 'cn', to: 'tw' });
+
+// People type one region's name for a country in another region's script.
+const inBothScripts = (name: string) => [
+  name,
+  toSimplified(name),
+  toTraditional(name),
+];
+const withSaintBothWays = (name: string) => [
+  name,
+  name.replace(/^Saint /, 'St '),
+  name.replace(/^St\. /, 'Saint '),
+];
+
 const searchIndex = countries.map(({ iso2, names }) => ({
   iso2,
   iso3: codes[iso2]._alpha3,
@@ -53,7 +69,11 @@ const searchIndex = countries.map(({ iso2, names }) => ({
     ]),
   ),
   otherNames: [
-    ...new Set([...allCldrNames(iso2), ...(OTHER_NAMES[iso2] ?? [])]),
+    ...new Set(
+      [names.en, ...allCldrNames(iso2), ...(OTHER_NAMES[iso2] ?? [])]
+        .flatMap(inBothScripts)
+        .flatMap(withSaintBothWays),
+    ),
   ].filter(name => !Object.values(names).includes(name)),
 }));
 

@@ -1,3 +1,5 @@
+import { countCodePoints, shorten, tidy } from './text';
+
 export const TOPICS = [
   'bestTime',
   'visa',
@@ -32,4 +34,22 @@ export interface Message {
   text: string;
   status: 'sending' | 'sent' | 'failed';
   createdAt: string;
+}
+
+export function isSendable(text: string) {
+  const length = countCodePoints(tidy(text));
+  return length > 0 && length <= MESSAGE_LIMIT;
+}
+
+/** A chat is named after its first question. */
+export function titleFor(question: string) {
+  return shorten(question.replace(/\s+/g, ' '), TITLE_LIMIT);
+}
+
+/**
+ * A question is only `sending` while this run of the app awaits its answer. One
+ * that a closed app or a failed write left that way has failed.
+ */
+export function hasFailed(message: Message, awaitedId: string | undefined) {
+  return message.status !== 'sent' && message.id !== awaitedId;
 }

@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   /** `lat`, `lng` and `zoom` come from an address, unchecked. `show` is a code to frame. */
@@ -19,6 +20,9 @@ export type StackRoutes = {
   Credits: undefined;
   NotFound: undefined;
 };
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
 
 declare global {
   namespace ReactNavigation {

@@ -1,0 +1,36 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from '../scripts/chromium';
+
+// Set this to test a site that is served already.
+const ownSite = process.env.E2E_SITE;
+const builtSite = 'http://127.0.0.1:4173';
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: process.env.E2E_OUTPUT ?? '../test-results',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: ownSite ?? builtSite,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    launchOptions: chromiumOptions,
+  },
+  webServer: ownSite
+    ? undefined
+    : {
+        command:
+          'npm run -s build:web && npx vite preview --config web/vite.config.mts --host 127.0.0.1 --port 4173 --strictPort',
+        cwd: '..',
+        url: builtSite,
+        timeout: 180_000,
+        // The stand-in, whatever .env says.
+        env: { ASSISTANT_RELAY_URL: '', ASSISTANT_STAND_IN: 'instant' },
+      },
+});

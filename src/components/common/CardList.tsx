@@ -1,0 +1,32 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/measures';
+
+const Gap = () => <View style={styles.gap} />;
+// A changed list should show its new top rows, not stay on the row that was first.
+const UNANCHORED = { disabled: true };
+
+/** A recycling list of cards in the page's gutter. */
+export function CardList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+) {
+  return (
+    <FlashList
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={UNANCHORED}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.m },
+  gap: { height: space.row },
+});

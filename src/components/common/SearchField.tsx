@@ -1,0 +1,68 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { size, space } from '../../theme/measures';
+import { usePalette } from '../../theme/ThemeProvider';
+import { IconButton } from '../ui/IconButton';
+import { TextField } from '../ui/TextField';
+
+interface Props {
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ query, onChange }: Props) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const input = useRef<TextInput>(null);
+  // The field owns its text, so that input methods work. Only clearing is passed down.
+  const typed = useRef(query);
+  const initial = useRef(query).current;
+  useEffect(() => {
+    if (query === '' && typed.current !== '') {
+      typed.current = '';
+      input.current?.clear();
+    }
+  }, [query]);
+
+  return (
+    <View style={styles.frame}>
+      <TextField
+        ref={input}
+        label={t('countries.search')}
+        placeholder={t('countries.search')}
+        defaultValue={initial}
+        onChangeText={text => {
+          typed.current = text;
+          onChange(text);
+        }}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={[styles.field, query !== '' && styles.withClear]}
+      />
+      <View style={styles.icon}>
+        <Search size={20} strokeWidth={1.8} color={palette.textSecondary} />
+      </View>
+      {query !== '' && (
+        <IconButton
+          label={t('countries.clearSearch')}
+          icon={X}
+          color="textSecondary"
+          onPress={() => onChange('')}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center', marginHorizontal: space.m, marginTop: 12 },
+  field: { paddingLeft: 42 },
+  withClear: { paddingRight: size.target },
+  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});

@@ -1,0 +1,100 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { i18n } from '../../i18n/i18n';
+import {
+  floatingShadow,
+  motion,
+  radius,
+  size,
+  space,
+} from '../../theme/measures';
+import { themedStyles } from '../../theme/themedStyles';
+import { usePalette } from '../../theme/ThemeProvider';
+import { Text } from '../ui/Text';
+
+const ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
+type ToastType = keyof typeof ICONS;
+
+export function showToast(text: string, type: ToastType = 'success') {
+  Toast.show({ type, text1: text });
+  // A browser ignores this, and announces the card's alert role instead.
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+/** Waits for a write, and says so if it failed. */
+export async function reportFailure(write: Promise<boolean>) {
+  const saved = await write;
+  if (!saved) {
+    showToast(i18n.t('common.saveFailed'), 'error');
+  }
+  return saved;
+}
+
+function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const Icon = ICONS[type as ToastType];
+  return isVisible ? (
+    <View role="alert" style={styles.card}>
+      <Icon
+        size={20}
+        color={type === 'error' ? palette.danger : palette.primary}
+      />
+      <Text variant="label" style={styles.text}>
+        {text1}
+      </Text>
+    </View>
+  ) : null;
+}
+
+const renderCard = (params: ToastConfigParams<unknown>) => (
+  <ToastCard {...params} />
+);
+const config = { success: renderCard, info: renderCard, error: renderCard };
+
+/** The host mounted last gets the toasts: a native modal hides the app's, so a sheet has its own. */
+export function ToastHost() {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={styles.layer}>
+      <Toast
+        config={config}
+        topOffset={top + space.s}
+        visibilityTime={motion.toast}
+        swipeable={false}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  // Touches pass through, so a toast never blocks the header beneath it.
+  layer: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
+  card: {
+    pointerEvents: 'none',
+    minHeight: size.target,
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    borderRadius: radius.card,
+    backgroundColor: palette.card,
+    boxShadow: floatingShadow,
+  },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+import { size } from '../../theme/measures';
+import type { ColorName } from '../../theme/palette';
+import { usePalette } from '../../theme/ThemeProvider';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  icon: LucideIcon;
+  color?: ColorName;
+}
+
+export function IconButton(props: Props) {
+  const { label, icon: Icon, color = 'text', style, ...rest } = props;
+  const palette = usePalette();
+  return (
+    <Touchable aria-label={label} {...rest} style={[styles.target, style]}>
+      <Icon size={22} strokeWidth={1.8} color={palette[color]} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, size, space } from '../../theme/measures';
+import { themedStyles } from '../../theme/themedStyles';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  title: string;
+  detail?: string | null;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A card in a list that opens something. */
+export function Row({
+  title,
+  detail,
+  leading,
+  trailing,
+  style,
+  ...rest
+}: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable {...rest} style={[styles.row, style]}>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="rowTitle">{title}</Text>
+          {!!detail && (
+            <Text variant="detail" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {trailing}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  row: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.m,
+    paddingVertical: 12,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    borderRadius: radius.card,
+    backgroundColor: palette.card,
+  },
+  // With large text, what trails drops below the title instead of squeezing it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+}));

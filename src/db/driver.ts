@@ -1,0 +1,17 @@
+export type SqlValue = string | number | null;
+export type Statement = [sql: string, params?: SqlValue[]];
+
+/** What differs between the phone's SQLite and the browser's. One statement to a string. */
+export interface SqlDriver {
+  /** Runs outside any transaction. */
+  query(sql: string, params?: SqlValue[]): Promise<unknown[]>;
+  /** Stores all of the statements or none. */
+  transact(statements: Statement[]): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** These last only as long as a connection, and write nothing to the file. */
+export const CONNECTION_PRAGMAS = [
+  'PRAGMA foreign_keys = ON',
+  'PRAGMA secure_delete = ON',
+];

@@ -1,0 +1,66 @@
+import { RECENT_LIMIT, type Stamp, type WishItem } from '../../domain/stamp';
+import type { Visit } from '../../domain/timeline';
+import type { SqlDriver } from '../driver';
+import type { Repository } from '../repository';
+
+const STAMP_COLUMNS = 'id, countryIso2, visitDate, note, createdAt, updatedAt';
+const NEWEST_FIRST = 'ORDER BY visitDate DESC, createdAt DESC, seq DESC';
+const DELETE_WISH = 'DELETE FROM wishes WHERE countryIso2 = ?';
+
+export function journalTables({ query, transact }: SqlDriver) {
+  return {
+    async readOverview() {
+      const [visits, wishes, recent, lastSaved] = await Promise.all([
+        query(
+          `SELECT countryIso2 AS iso2, COUNT(*) AS stampCount, MIN(visitDate) AS firstDate
+           FROM stamps GROUP BY countryIso2 ORDER BY countryIso2`,
+        ),
+        query('SELECT countryIso2, addedAt FROM wishes ORDER BY countryIso2'),
+        query(
+          `SELECT ${STAMP_COLUMNS} FROM stamps ${NEWEST_FIRST} LIMIT ${RECENT_LIMIT}`,
+        ),
+        query(
+          'SELECT visitDate FROM stamps ORDER BY updatedAt DESC, seq DESC LIMIT 1',
+        ),
+      ]);
+      return {
+        visits: visits as Visit[],
+        wishes: wishes as WishItem[],
+        recent: recent as Stamp[],
+        lastSavedDate: (lastSaved as Stamp[])[0]?.visitDate ?? null,
+      };
+    },
+
+    readStamps: iso2 =>
+      query(
+        `SELECT ${STAMP_COLUMNS} FROM stamps WHERE countryIso2 = ? ${NEWEST_FIRST}`,
+        [iso2],
+      ) as Promise<Stamp[]>,
+
+    saveStamp: ({ id, countryIso2, visitDate, note, createdAt, updatedAt }) =>
+      transact([
+        [
+          'UPDATE stamps SET visitDate = ?, note = ?, updatedAt = ? WHERE id = ?',
+          [visitDate, note, updatedAt, id],
+        ],
+        [
+          `INSERT OR IGNORE INTO stamps (${STAMP_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?)`,
+          [id, countryIso2, visitDate, note, createdAt, updatedAt],
+        ],
+        [DELETE_WISH, [countryIso2]],
+      ]),
+
+    deleteStamp: id => transact([['DELETE FROM stamps WHERE id = ?', [id]]]),
+
+    addWish: ({ countryIso2, addedAt }) =>
+      transact([
+        [
+          `INSERT OR IGNORE INTO wishes (countryIso2, addedAt) SELECT ?, ?
+           WHERE NOT EXISTS (SELECT 1 FROM stamps WHERE countryIso2 = ?)`,
+          [countryIso2, addedAt, countryIso2],
+        ],
+      ]),
+
+    removeWish: iso2 => transact([[DELETE_WISH, [iso2]]]),
+  } satisfies Partial<Repository>;
+}

@@ -1,0 +1,30 @@
+import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
+import type { SqlDriver, Statement } from '../driver';
+import type { Repository } from '../repository';
+
+const COLUMNS = Object.keys(DEFAULT_SETTINGS) as (keyof Settings)[];
+
+export function settingsTable({ query, transact }: SqlDriver) {
+  return {
+    async readSettings() {
+      const [row] = (await query(
+        `SELECT ${COLUMNS.join(', ')} FROM settings`,
+      )) as Settings[];
+      return {
+        ...row,
+        pickerExcludeVisited: Boolean(row.pickerExcludeVisited),
+      };
+    },
+
+    updateSettings: changes =>
+      transact(
+        COLUMNS.flatMap((column): Statement[] => {
+          const value = changes[column];
+          const stored = typeof value === 'boolean' ? Number(value) : value;
+          return stored === undefined
+            ? []
+            : [[`UPDATE settings SET ${column} = ?`, [stored]]];
+        }),
+      ),
+  } satisfies Partial<Repository>;
+}

@@ -1,0 +1,35 @@
+// A visit date is a calendar string, YYYY-MM-DD, and never an instant.
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
+export const EARLIEST_DATE = '1900-01-01';
+
+export type DateProblem = 'notADate' | 'tooEarly' | 'future';
+
+/** Noon UTC on that day, for pickers that are told to work in UTC. */
+export const toPickerInstant = (date: string) => parseISO(`${date}T12:00:00Z`);
+export const fromPickerInstant = (instant: Date) =>
+  instant.toISOString().slice(0, 10);
+
+export function findDateProblem(
+  date: string,
+  today: string,
+): DateProblem | null {
+  if (!/^\d{4}-\d\d-\d\d$/.test(date) || !isValid(toPickerInstant(date))) {
+    return 'notADate';
+  }
+  if (date < EARLIEST_DATE) {
+    return 'tooEarly';
+  }
+  return date > today ? 'future' : null;
+}
+
+/** The day on which an instant falls, by the JavaScript engine's time zone. */
+export function localDateOf(instant: Date) {
+  const day = Date.UTC(
+    instant.getFullYear(),
+    instant.getMonth(),
+    instant.getDate(),
+  );
+  return fromPickerInstant(new Date(day));
+}

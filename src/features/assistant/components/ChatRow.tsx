@@ -1,0 +1,59 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SwipeToDelete } from '../../../components/common/SwipeToDelete';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Row';
+import { findCountry } from '../../../domain/catalogue';
+import type { Conversation } from '../../../domain/chat';
+import { localDateOf } from '../../../domain/dates';
+import { nameIn } from '../../../domain/language';
+import { formatDate } from '../../../i18n/formatDate';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { size, space } from '../../../theme/measures';
+
+interface Props {
+  conversation: Conversation;
+  onOpen: (conversation: Conversation) => void;
+  onDelete: (conversation: Conversation) => void;
+}
+
+export const ChatRow = memo(({ conversation, onOpen, onDelete }: Props) => {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { title, countryIso2, updatedAt } = conversation;
+  const country = findCountry(countryIso2);
+  const date = formatDate(t, localDateOf(new Date(updatedAt)));
+  const askToDelete = useCallback(
+    () => onDelete(conversation),
+    [onDelete, conversation],
+  );
+  return (
+    <SwipeToDelete id={title} onDelete={askToDelete}>
+      <View style={styles.frame}>
+        <Row
+          testID="chat"
+          title={title}
+          detail={country ? `${nameIn(country, language)} · ${date}` : date}
+          onPress={() => onOpen(conversation)}
+          style={styles.row}
+        />
+        {/* Over the row, not in it: a screen reader cannot reach a button inside another. */}
+        <IconButton
+          label={t('assistant.deleteChat', { title })}
+          icon={Trash2}
+          color="textSecondary"
+          onPress={askToDelete}
+          style={styles.trash}
+        />
+      </View>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  row: { paddingRight: size.target + space.s },
+  trash: { position: 'absolute', right: space.xs },
+});

@@ -1,0 +1,59 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Unplug from 'lucide-react-native/icons/unplug';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../components/ui/Text';
+import { SENDS_PER_HOUR } from '../../../domain/rateLimit';
+import { space } from '../../../theme/measures';
+import { themedStyles } from '../../../theme/themedStyles';
+import { usePalette } from '../../../theme/ThemeProvider';
+
+const ICONS = { notSetUp: Unplug, offline: WifiOff, limited: Clock };
+
+/** Why nothing can be sent now. */
+export type Hindrance = keyof typeof ICONS;
+
+const asClock = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+export function Notice({
+  hindrance,
+  secondsToWait,
+}: {
+  hindrance: Hindrance;
+  secondsToWait: number;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const Icon = ICONS[hindrance];
+  return (
+    // An alert would read the countdown aloud every second.
+    <View
+      accessible
+      role={hindrance === 'limited' ? 'timer' : 'alert'}
+      style={styles.banner}
+    >
+      <Icon size={18} strokeWidth={1.8} color={palette.wishText} />
+      <Text variant="label" color="wishText" style={styles.text}>
+        {t(`assistant.${hindrance}`, {
+          limit: SENDS_PER_HOUR,
+          time: asClock(secondsToWait),
+        })}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.row,
+    backgroundColor: palette.wishTint,
+  },
+  text: { flex: 1 },
+}));

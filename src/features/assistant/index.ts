@@ -1,0 +1,3 @@
+export { AssistantTab } from './screens/AssistantTab';
+export { ChatHistory } from './screens/ChatHistory';
+export { CountryChooser } from './screens/CountryChooser';

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import uuid from 'react-native-uuid';
+import { reportFailure } from '../../../components/common/toast';
+import { findCountry } from '../../../domain/catalogue';
+import type { Message } from '../../../domain/chat';
+import { useLoad } from '../../../hooks/useLoad';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { askAssistant, isAssistantSetUp } from '../../../store/askAssistant';
+import { loadChats, setSubject, startNewChat } from '../../../store/chats';
+import { useChats } from '../../../store/chatState';
+import type { Hindrance } from '../components/Notice';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { useOffline } from '../hooks/useOffline';
+import { useSecondsToWait } from '../hooks/useSecondsToWait';
+import { AssistantTabView } from './AssistantTab.view';
+
+function findHindrance(
+  offline: boolean,
+  secondsToWait: number,
+): Hindrance | undefined {
+  if (!isAssistantSetUp) {
+    return 'notSetUp';
+  }
+  if (offline) {
+    return 'offline';
+  }
+  return secondsToWait > 0 ? 'limited' : undefined;
+}
+
+export function AssistantTab() {
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const chat = useChats();
+  const retryLoad = useLoad(loadChats);
+  const secondsToWait = useSecondsToWait(chat.sends);
+  const hindrance = findHindrance(useOffline(), secondsToWait);
+  const keyboardShown = useKeyboardShown();
+  // Kept until the question is stored, so that sending again after a late write adds no twin.
+  const draftId = useRef(uuid.v4());
+
+  const ask = useCallback(
+    async (draft: Pick<Message, 'id' | 'text'>) => {
+      const outcome = askAssistant(draft, language);
+      await reportFailure(outcome.then(result => result !== 'failed'));
+      return (await outcome) === 'asked';
+    },
+    [language],
+  );
+
+  async function send(text: string) {
+    const asked = !hindrance && (await ask({ id: draftId.current, text }));
+    if (asked) {
+      draftId.current = uuid.v4();
+    }
+    return asked;
+  }
+
+  return (
+    <AssistantTabView
+      loaded={chat.loaded}
+      onRetryLoad={retryLoad}
+      messages={chat.messages}
+      awaitedId={chat.awaiting[chat.openId ?? '']}
+      hindrance={hindrance}
+      secondsToWait={secondsToWait}
+      keyboardShown={keyboardShown}
+      subject={{
+        country: findCountry(chat.countryIso2),
+        topic: chat.topic,
+        onChooseCountry: () => navigation.navigate('CountryChooser'),
+        onClearCountry: () => setSubject({ countryIso2: null }),
+        onTopic: topic => setSubject({ topic }),
+      }}
+      onSend={send}
+      onRetry={ask}
+      onNewChat={() => startNewChat()}
+      onHistory={() => navigation.navigate('ChatHistory')}
+    />
+  );
+}

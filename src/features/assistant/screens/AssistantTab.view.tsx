@@ -1,0 +1,105 @@
+import History from 'lucide-react-native/icons/history';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { LoadFailed } from '../../../components/common/LoadFailed';
+import { Screen } from '../../../components/common/Screen';
+import { Button } from '../../../components/ui/Button';
+import { IconButton } from '../../../components/ui/IconButton';
+import type { Message } from '../../../domain/chat';
+import { nameIn } from '../../../domain/language';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { Composer } from '../components/Composer';
+import { Notice, type Hindrance } from '../components/Notice';
+import { Subject, type SubjectProps } from '../components/Subject';
+import { Transcript } from '../components/Transcript';
+import { styles } from './AssistantTab.styles';
+
+interface Props {
+  loaded: boolean;
+  onRetryLoad?: () => void;
+  messages: Message[];
+  awaitedId?: string;
+  hindrance?: Hindrance;
+  secondsToWait: number;
+  keyboardShown: boolean;
+  subject: SubjectProps;
+  onSend: (text: string) => Promise<boolean>;
+  onRetry: (message: Message) => void;
+  onNewChat: () => void;
+  onHistory: () => void;
+}
+
+export function AssistantTabView(props: Props) {
+  const { loaded, messages, awaitedId, hindrance, subject } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const canSend = loaded && !hindrance && !awaitedId;
+  const readyQuestion =
+    subject.country &&
+    subject.topic &&
+    t(`question.${subject.topic}`, {
+      country: nameIn(subject.country, language),
+    });
+
+  return (
+    // Outermost, since it measures itself against the top of the screen.
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Screen
+        title={t('tab.Assistant')}
+        actions={
+          <>
+            <IconButton
+              label={t('assistant.history')}
+              icon={History}
+              onPress={props.onHistory}
+            />
+            <IconButton
+              label={t('assistant.newChat')}
+              icon={SquarePen}
+              onPress={props.onNewChat}
+            />
+          </>
+        }
+      >
+        {/* A small phone has no room for it above the keyboard. */}
+        {!props.keyboardShown && <Subject {...subject} />}
+        <View style={styles.fill}>
+          {props.onRetryLoad && (
+            <View style={styles.inset}>
+              <LoadFailed onRetry={props.onRetryLoad} />
+            </View>
+          )}
+          {loaded && (
+            <Transcript
+              messages={messages}
+              awaitedId={awaitedId}
+              canRetry={canSend}
+              onRetry={props.onRetry}
+            />
+          )}
+        </View>
+        {canSend &&
+          readyQuestion &&
+          !messages.some(({ text }) => text === readyQuestion) && (
+            <Button
+              kind="outline"
+              icon={Sparkles}
+              label={readyQuestion}
+              onPress={() => props.onSend(readyQuestion)}
+              style={styles.inset}
+            />
+          )}
+        {hindrance && (
+          <Notice hindrance={hindrance} secondsToWait={props.secondsToWait} />
+        )}
+        <Composer
+          editable={!hindrance || hindrance === 'limited'}
+          canSend={canSend}
+          onSend={props.onSend}
+        />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}

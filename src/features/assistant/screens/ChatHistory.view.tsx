@@ -1,0 +1,41 @@
+import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../../components/common/CardList';
+import { Screen } from '../../../components/common/Screen';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import type { Conversation } from '../../../domain/chat';
+import { ChatRow } from '../components/ChatRow';
+
+interface Props {
+  conversations: Conversation[];
+  onOpen: (conversation: Conversation) => void;
+  onDelete: (conversation: Conversation) => void;
+  onBack: () => void;
+}
+
+export function ChatHistoryView({
+  conversations,
+  onOpen,
+  onDelete,
+  onBack,
+}: Props) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('assistant.history')} onBack={onBack}>
+      <CardList
+        data={conversations}
+        keyExtractor={conversation => conversation.id}
+        renderItem={({ item }) => (
+          <ChatRow conversation={item} onOpen={onOpen} onDelete={onDelete} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={History}
+            title={t('assistant.noHistory')}
+            detail={t('assistant.noHistoryDetail')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

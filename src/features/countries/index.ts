@@ -1,0 +1,2 @@
+export { CountriesTab } from './screens/CountriesTab';
+export { CountryDetail } from './screens/CountryDetail';

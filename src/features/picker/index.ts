@@ -1,0 +1,1 @@
+export { RandomPicker } from './screens/RandomPicker';

@@ -1,0 +1,2 @@
+export { Credits } from './screens/Credits';
+export { ProfileTab } from './screens/ProfileTab';

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/common/Screen';
+import { Card } from '../../../components/ui/Card';
+import { Text } from '../../../components/ui/Text';
+
+// Names and licences are not translated.
+const SOURCES = [
+  [
+    'shapes',
+    'Visionscarto World Atlas (BSD 3-Clause), from Natural Earth (public domain)',
+  ],
+  ['names', 'Unicode CLDR, © Unicode, Inc. (Unicode License v3)'],
+  ['font', 'Pretendard, © Kil Hyung-jin (SIL Open Font License 1.1)'],
+  ['icons', 'Lucide, © Lucide Contributors (ISC License)'],
+] as const;
+
+export function CreditsView({ onBack }: { onBack: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Screen scrolls title={t('credits.title')} onBack={onBack}>
+      {SOURCES.map(([what, source]) => (
+        <Card key={what}>
+          <Text variant="rowTitle">{t(`credits.${what}`)}</Text>
+          <Text variant="detail" color="textSecondary">
+            {source}
+          </Text>
+        </Card>
+      ))}
+      <Text variant="caption" color="textSecondary">
+        {t('credits.borders')}
+      </Text>
+    </Screen>
+  );
+}

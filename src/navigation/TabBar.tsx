@@ -1,0 +1,90 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
+import List from 'lucide-react-native/icons/list';
+import Map from 'lucide-react-native/icons/map';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import User from 'lucide-react-native/icons/user';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { size, space } from '../theme/measures';
+import { themedStyles } from '../theme/themedStyles';
+import { usePalette } from '../theme/ThemeProvider';
+import type { TabRoutes } from '../types/routes';
+
+const ICONS = {
+  Map,
+  Countries: List,
+  Assistant: Sparkles,
+  Stats: ChartPie,
+  Profile: User,
+};
+
+interface TabProps {
+  name: keyof TabRoutes;
+  selected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const Tab = memo(({ name, selected, navigation }: TabProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const Icon = ICONS[name];
+  const color = selected ? 'primary' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={t(`tab.${name}`)}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <Icon size={24} strokeWidth={1.8} color={palette[color]} />
+      {/* Five labels fit no larger. iOS enlarges one on a long press. */}
+      <Text variant="tabLabel" color={color} maxFontSizeMultiplier={1.2}>
+        {t(`tab.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const clear = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View role="tablist" style={[styles.bar, clear]}>
+      {state.routes.map(({ name }, index) => (
+        <Tab
+          key={name}
+          name={name as keyof TabRoutes}
+          selected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+    backgroundColor: palette.card,
+  },
+  tab: {
+    flex: 1,
+    minHeight: size.header + space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+}));

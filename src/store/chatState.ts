@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+import type { Conversation, Message, Topic } from '../domain/chat';
+
+export interface ChatState {
+  /** Chats are read when the Assistant is first opened, not at launch. */
+  loaded: boolean;
+  conversations: Conversation[];
+  sends: number[];
+  /** The chat on screen. A new one has an id, and no row until its first question. */
+  openId: string | null;
+  messages: Message[];
+  countryIso2: string | null;
+  topic: Topic | null;
+  /** The question being answered in each chat, by the chat's id. */
+  awaiting: Record<string, string | undefined>;
+}
+
+export const useChats = create<ChatState>(() => ({
+  loaded: false,
+  conversations: [],
+  sends: [],
+  openId: null,
+  messages: [],
+  countryIso2: null,
+  topic: null,
+  awaiting: {},
+}));
+
+export const resetChats = () => useChats.setState(useChats.getInitialState());

@@ -1,0 +1,3 @@
+import { localDateOf } from '../domain/dates';
+
+export const today = () => localDateOf(new Date());

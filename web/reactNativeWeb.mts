@@ -1,0 +1,106 @@
+// What Vite needs to run React Native code. The site, Storybook and the benchmarks share it.
+import path from 'node:path';
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { loadEnv, type Plugin, type PluginOption } from 'vite';
+
+export const projectRoot = path.resolve(import.meta.dirname, '..');
+
+const plainExtensions = ['.mjs', '.js', '.ts', '.tsx', '.jsx', '.json'];
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.jsx',
+  '.web.js',
+  ...plainExtensions,
+];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+/** The app's own files, and the packages that hold worklets. */
+const WORKLET_FILES =
+  /^(?!.*node_modules).*\.tsx?$|node_modules\/react-native-(reanimated|worklets|gesture-handler)\/.*\.js$/;
+
+function worklets(): Plugin {
+  return {
+    name: 'worklets',
+    enforce: 'pre',
+    transform: {
+      filter: {
+        id: WORKLET_FILES,
+        code: /worklet|react-native-(reanimated|gesture-handler)/,
+      },
+      async handler(source, filename) {
+        const result = await transformAsync(source, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: {
+            plugins: filename.endsWith('.ts')
+              ? ['typescript']
+              : ['typescript', 'jsx'],
+          },
+          // A browser has one thread, so it needs no copy of each worklet's source.
+          plugins: [
+            [
+              'react-native-worklets/plugin',
+              { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
+            ],
+          ],
+        });
+        return { code: result?.code ?? source, map: result?.map };
+      },
+    },
+  };
+}
+
+/** `@env`, as react-native-dotenv gives it on a phone. */
+function appSettings(): Plugin {
+  let settings: Record<string, string> = {};
+  return {
+    name: 'app-settings',
+    configResolved: ({ mode }) =>
+      void (settings = loadEnv(mode, projectRoot, 'ASSISTANT_')),
+    resolveId: { filter: { id: /^@env$/ }, handler: () => '\0@env' },
+    load: {
+      filter: { id: /^\0@env$/ },
+      handler: () =>
+        ['ASSISTANT_RELAY_URL', 'ASSISTANT_STAND_IN']
+          .map(
+            name => `export const ${name} = ${JSON.stringify(settings[name])};`,
+          )
+          .join('\n'),
+    },
+  };
+}
+
+const resolution: Plugin = {
+  name: 'react-native-web',
+  config: (_config, { command }) => ({
+    define: { global: 'globalThis', __DEV__: String(command === 'serve') },
+    resolve: {
+      extensions,
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    },
+    optimizeDeps: {
+      extensions: ['.jsx'],
+      // The scan at start-up does not look inside workers.
+      include: ['sql.js', 'idb-keyval'],
+      exclude: ['@env'],
+      rolldownOptions: {
+        moduleTypes,
+        resolve: { extensions },
+        plugins: [worklets()],
+      },
+    },
+    build: { rolldownOptions: { moduleTypes } },
+    worker: { format: 'es' },
+  }),
+};
+
+export const reactNativeWeb = (): PluginOption[] => [
+  resolution,
+  appSettings(),
+  worklets(),
+  react(),
+];

@@ -1,0 +1,17 @@
+import path from 'node:path';
+import { defineConfig } from 'vite';
+import { projectRoot, reactNativeWeb } from './reactNativeWeb.mts';
+import { staticPages } from './staticPages.mts';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  cacheDir: path.join(projectRoot, 'node_modules/.vite'),
+  plugins: [reactNativeWeb(), staticPages()],
+  // Stamps are stored by origin, so another port would show an empty journal.
+  server: { strictPort: true },
+  build: {
+    outDir: path.join(projectRoot, 'dist/web'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2000,
+  },
+});
