@@ -107,7 +107,17 @@ test('its output holds no message, country, reply, key or client address', async
   expect(relay.output()).not.toMatch(/Peru|France|FR|season|sk-test|192\.0\.2/);
 });
 
-// Here, because inside Jest's sandbox Hono does not take Node's own errors for errors.
+// These two need a real process: in Jest's sandbox, Node's own errors fail `instanceof Error`.
+test('a provider that is not running becomes the fixed error', async () => {
+  const { relay, provider } = await run();
+  await provider.close();
+
+  expect((await post(relay.url)).body).toEqual({
+    error: 'The model could not answer.',
+  });
+  await eventually(() => expect(relay.output()).toContain('ECONNREFUSED'));
+});
+
 test.each(UPLOADS)('a %s upload may be dropped', async (_, headers) => {
   const { relay } = await run();
   const { upload } = startUpload(relay.url, headers);

@@ -1,32 +1,20 @@
-import type { ServerResponse } from 'node:http';
+import type { IncomingMessage } from 'node:http';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { ASSISTANT_PATH } from '../../src/api/contract';
 import type { Limits } from '../limits/limits';
 import type { Log } from '../log';
 import type { AskModel } from '../provider/model';
+import { readBody } from '../readBody';
 import { Refused } from '../refusal';
 import { parseRequest } from '../request';
 import type { Settings } from '../settings';
 import { clientOf } from './client';
-import {
-  deadline,
-  onlyJson,
-  onlyOrigins,
-  onlySmallBodies,
-  type RelayEnv,
-} from './guards';
+import { withinDeadline } from './deadline';
+import { onlyJson, onlyOrigins, type RelayEnv } from './guards';
 import { answerRefusal, logOutcome } from './outcome';
 
-/** Fires when nobody waits any more: the app hung up, or the deadline has answered it. */
-function whenAbandoned(response: ServerResponse) {
-  const controller = new AbortController();
-  if (response.destroyed) {
-    controller.abort();
-  }
-  response.once('close', () => controller.abort());
-  return controller.signal;
-}
+const LARGEST_BODY_BYTES = 256 * 1024;
 
 export function createApp(
   settings: Settings,
@@ -34,6 +22,17 @@ export function createApp(
   askModel: AskModel,
   log: Log,
 ) {
+  async function answer(incoming: IncomingMessage, signal: AbortSignal) {
+    // Before the body, so that a client past its limit costs no reading or parsing.
+    await limits.admitClient(clientOf(incoming, settings.trustedProxies));
+    const body = await readBody(incoming, LARGEST_BODY_BYTES);
+    if (body === undefined) {
+      throw new Refused('too-large');
+    }
+    const request = parseRequest(body);
+    return limits.withinBudget(() => askModel(request, signal));
+  }
+
   const app = new Hono<RelayEnv>({ strict: false });
   app.onError(answerRefusal);
 
@@ -54,27 +53,12 @@ export function createApp(
   }
   app.use(logOutcome(log), onlyOrigins(settings.allowedOrigins));
 
-  app.post(
-    ASSISTANT_PATH,
-    deadline(settings.timeoutMs),
-    onlyJson,
-    async (c, next) => {
-      // Before the body, so that a client past its limit costs no reading or parsing.
-      await limits.admitClient(
-        clientOf(c.env.incoming, settings.trustedProxies),
-      );
-      await next();
-    },
-    onlySmallBodies,
-    async c => {
-      const request = parseRequest(await c.req.text());
-      const reply = await limits.withinBudget(() =>
-        askModel(request, whenAbandoned(c.env.outgoing)),
-      );
-      return c.json(reply);
-    },
-  );
-
+  app.post(ASSISTANT_PATH, onlyJson, async c => {
+    const reply = await withinDeadline(c.env, settings.timeoutMs, signal =>
+      answer(c.env.incoming, signal),
+    );
+    return c.json(reply);
+  });
   app.all(ASSISTANT_PATH, () => {
     throw new Refused('wrong-method', { headers: { Allow: 'POST' } });
   });

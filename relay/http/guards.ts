@@ -1,6 +1,5 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { MiddlewareHandler } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { Refused } from '../refusal';
 
 export interface RelayEnv {
@@ -28,24 +27,3 @@ export const onlyJson: Guard = (c, next) => {
   }
   return next();
 };
-
-export const onlySmallBodies: Guard = bodyLimit({
-  maxSize: 256 * 1024,
-  onError: () => {
-    throw new Refused('too-large');
-  },
-});
-
-/** One clock for the upload, the limits and the provider's whole answer. */
-export const deadline =
-  (ms: number): Guard =>
-  async (c, next) => {
-    let timer: NodeJS.Timeout | undefined;
-    const expiry = new Promise<never>((_, reject) => {
-      timer = setTimeout(() => {
-        const uploaded = c.env.incoming.complete;
-        reject(new Refused(uploaded ? 'provider-timeout' : 'slow-upload'));
-      }, ms);
-    });
-    await Promise.race([next(), expiry]).finally(() => clearTimeout(timer));
-  };

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type ServerResponse } from 'node:http';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { nameOfError } from '../log';
@@ -16,18 +16,20 @@ export async function listen(
   host: string,
   port: number,
 ): Promise<RunningServer> {
+  const handle = getRequestListener(respond);
+  const underWay = new Set<Promise<void>>();
   const server = createServer(
     // The app's own deadline starts only once the headers are in.
     { headersTimeout: 10_000, connectionsCheckingInterval: 1000 },
-    getRequestListener(respond),
+    async (request, response) => {
+      // While stopping, a kept-alive connection must not go on bringing work.
+      response.shouldKeepAlive &&= server.listening;
+      const handling = handle(request, response);
+      underWay.add(handling);
+      await handling;
+      underWay.delete(handling);
+    },
   );
-  const underWay = new Set<ServerResponse>();
-  server.prependListener('request', (_, response) => {
-    // While stopping, a kept-alive connection must not go on bringing work.
-    response.shouldKeepAlive &&= server.listening;
-    underWay.add(response);
-    response.once('close', () => underWay.delete(response));
-  });
 
   await once(server.listen(port, host), 'listening').catch(error => {
     throw new Error(
@@ -42,8 +44,8 @@ export async function listen(
     url: `http://${address}:${bound.port}`,
     async close() {
       server.close();
-      for (const response of underWay) {
-        await once(response, 'close');
+      for (const handling of underWay) {
+        await handling;
       }
       server.closeAllConnections();
     },

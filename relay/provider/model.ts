@@ -16,7 +16,7 @@ export function connectModel(provider: Settings['provider']): AskModel {
     baseURL: provider.url,
     // The library insists on a key. The transport sends the real one, if there is one.
     apiKey: 'unused',
-    fetch: createTransport(provider.key),
+    fetch: createTransport(provider),
     // A retry is paid for twice, and the app has its own Retry.
     maxRetries: 0,
     // OPENAI_LOG would otherwise print conversations.
