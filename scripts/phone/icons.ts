@@ -1,8 +1,8 @@
 // Draws the app's icon and launch colours for Android, iOS and the browser.
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { chromiumOptions } from '../chromium';
 import { bitmaps, textFiles } from './brand/files';
 import { iconSvg } from './brand/mark';
 import { inProject } from './paths';
@@ -16,9 +16,7 @@ function write(file: string, content: string | Buffer) {
 async function drawIcons() {
   Object.entries(textFiles).forEach(([file, text]) => write(file, text));
 
-  const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium']).toString().trim(),
-  });
+  const browser = await chromium.launch(chromiumOptions);
   const page = await browser.newPage();
   for (const { file, pixels, shape } of bitmaps) {
     await page.setViewportSize({ width: pixels, height: pixels });
