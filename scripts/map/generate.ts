@@ -11,6 +11,7 @@ import { emitGenerated, jsonRows } from '../generated';
 import { heartland } from './labelPoints';
 import { levelFor, polygonPath } from './levels';
 import { areaOf, boxOf } from './measure';
+import { roomForName } from './room';
 import { SIACHEN, sourceLands } from './source';
 
 /** Map units. Islands this close to the rest are framed with it: Sabah is, Hawaii is not. */
@@ -49,6 +50,7 @@ const lands = [...sourceLands].map(([code, polygons]) => {
     names: countryCodes.has(code) ? undefined : otherLandNames(code),
     anchor: { x: round(point.x), y: round(point.y) },
     size: round(Math.sqrt(areaOf(rings[0]))),
+    room: round(roomForName(code, point)),
     frame: frameAround(boxOf(rings[0]), parts).map(round),
     d: coarse.polygons(code).map(polygonPath).join('') || polygonPath(rings),
   };

@@ -19,7 +19,7 @@ const widthOf = (line: string) =>
   [...line].reduce((sum, letter) => sum + letterWidth(letter), 0);
 
 /** Ems. A wider name takes two lines if it has a space to break at. */
-const WIDEST_LINE = 6.5;
+const WIDEST_LINE = 6;
 
 function linesOf(name: string) {
   const words = name.split(' ');

@@ -2,7 +2,7 @@
 // never reshuffles names, and they cannot overlap even in the middle of a pinch.
 import { nameIn, type Language } from '../language';
 import { DOT_RADIUS, DOTTED, hasDot } from './dots';
-import { boxAround, type Box } from './geometry';
+import { boxAround, clamp, type Box } from './geometry';
 import { setName } from './labelText';
 import { LANDS, type Land } from './lands';
 
@@ -19,11 +19,11 @@ export interface Label extends Marker {
 
 /** The world view is the traveller's picture, and stays free of names. */
 export const LABELS_FROM = 1.5;
-/** From here a name may be wider than its country, or than other land. */
-const OVERHANG_FROM = { country: 12, other: 24 };
-const DOT_LABELS_FROM = 4;
-/** How much wider than a square of its country's area a name may be before that. */
-const ROOM = 1.35;
+/** From here a name shows however little room its land gives it. */
+const ANYWAY_FROM = { country: 10, other: 24 };
+/** Before that, it waits for room, and for its land to be this many points across. */
+const LEAST_SIZE = 11;
+const DOT_LABELS_FROM = 3.5;
 /** A worse place is taken only if the name then shows this many times sooner. */
 const WORTH_MOVING = 1.6;
 
@@ -66,11 +66,9 @@ function placesFor(land: Land, width: number, height: number): Box[] {
 }
 
 function roomFrom(land: Land, width: number) {
-  if (hasDot(land)) {
-    return DOT_LABELS_FROM;
-  }
-  const overhang = OVERHANG_FROM[land.isCountry ? 'country' : 'other'];
-  return Math.max(LABELS_FROM, Math.min(overhang, width / (ROOM * land.size)));
+  const seen = hasDot(land) ? DOT_LABELS_FROM : LEAST_SIZE / land.size;
+  const anyway = ANYWAY_FROM[land.isCountry ? 'country' : 'other'];
+  return clamp(Math.max(seen, width / land.room), LABELS_FROM, anyway);
 }
 
 const byImportance = (a: Land, b: Land) =>

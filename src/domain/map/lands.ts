@@ -12,6 +12,8 @@ export interface Land {
   anchor: Point;
   /** The side of a square as large as its main polygon. */
   size: number;
+  /** How wide its name may be without seeming to name a neighbour. */
+  room: number;
   /** Its main polygon and the islands near it. */
   frame: Box;
   /** Path data of its coarse shape. */

@@ -5,6 +5,7 @@ import Animated, {
   useDerivedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
+import type { Language } from '../../../domain/language';
 import { toScreen, type Camera, type Size } from '../../../domain/map/camera';
 import type { Land } from '../../../domain/map/lands';
 import { drawingOf, type Sheet } from '../../../domain/map/sheet';
@@ -22,6 +23,7 @@ interface Props {
   view: Size;
   sheet: Sheet;
   statuses: Statuses;
+  language: Language;
   outlined: Land | null;
   touched: Land | null;
   earned: Land | null;
@@ -61,7 +63,12 @@ export function Layers(props: Props) {
       <Animated.View style={[layerStyles.origin, layerStyles.moving, markers]}>
         <Dots statuses={statuses} zoom={zoom} />
         {earned && <Ripple key={earned.code} land={earned} zoom={zoom} />}
-        <Names sheet={sheet} statuses={statuses} zoom={zoom} />
+        <Names
+          language={props.language}
+          sheet={sheet}
+          statuses={statuses}
+          zoom={zoom}
+        />
       </Animated.View>
     </View>
   );

@@ -2,22 +2,21 @@ import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { toneOf } from '../../../components/common/map/colors';
+import type { Language } from '../../../domain/language';
 import { DOTTED, hasDot } from '../../../domain/map/dots';
 import { boxAround, overlaps } from '../../../domain/map/geometry';
 import { LABELS_FROM, placeLabels } from '../../../domain/map/labels';
 import type { Sheet } from '../../../domain/map/sheet';
 import type { Statuses } from '../../../domain/status';
-import { useLanguage } from '../../../i18n/useLanguage';
 import { Dot } from './Dot';
 import { Name } from './Name';
 
 interface Props {
-  sheet: Sheet;
   statuses: Statuses;
   zoom: DerivedValue<number>;
 }
 
-export const Dots = memo(({ statuses, zoom }: Omit<Props, 'sheet'>) =>
+export const Dots = memo(({ statuses, zoom }: Props) =>
   DOTTED.map(land => (
     <Dot
       key={land.code}
@@ -28,9 +27,13 @@ export const Dots = memo(({ statuses, zoom }: Omit<Props, 'sheet'>) =>
   )),
 );
 
+interface NamesProps extends Props {
+  sheet: Sheet;
+  language: Language;
+}
+
 /** The names on the sheet that have room at its zoom. */
-export const Names = memo(({ sheet, statuses, zoom }: Props) => {
-  const language = useLanguage();
+export const Names = memo(({ sheet, statuses, zoom, language }: NamesProps) => {
   const fontScale = Math.min(2, useWindowDimensions().fontScale);
   const labels =
     sheet.zoom < LABELS_FROM ? [] : placeLabels(language, fontScale);

@@ -23,7 +23,7 @@ export const Shapes = memo(({ sheet, drawing, statuses }: Props) => {
   const palette = usePalette();
   return (
     <OnMap sheet={sheet}>
-      <View style={{ backgroundColor: palette.mapSea }}>
+      <View testID="map-sheet" style={{ backgroundColor: palette.mapSea }}>
         <MapSvg sheet={sheet}>
           {drawing.shapes.map(({ land, d }) => (
             <Shape

@@ -1,6 +1,7 @@
-import { memo, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { Language } from '../../../domain/language';
 import {
   cameraFor,
   WORLD,
@@ -10,13 +11,13 @@ import {
 import type { Land } from '../../../domain/map/lands';
 import type { Statuses } from '../../../domain/status';
 import { useCamera } from '../hooks/useCamera';
-import { useMapAccess } from '../hooks/useMapAccess';
 import { useMapGesture } from '../hooks/useMapGesture';
 import { useMoves, type Moves } from '../hooks/useMoves';
 import { useRedrawInMidMove, useSheet } from '../hooks/useSheet';
 import { useSubject } from '../hooks/useSubject';
 import { useTaps } from '../hooks/useTaps';
 import { useWheel } from '../hooks/useWheel';
+import { mapActions, type MapAction } from '../utils/mapActions';
 import { Layers } from './Layers';
 
 export interface WorldMapProps {
@@ -33,12 +34,14 @@ export interface WorldMapProps {
 
 interface Props extends WorldMapProps {
   stage: Stage;
-  /** Read out by a screen reader. */
+  language: Language;
+  /** For a screen reader. */
   summary: string;
+  labelOf: (action: MapAction) => string;
   ref?: Ref<Moves>;
 }
 
-export const WorldMap = memo((props: Props) => {
+export function WorldMap(props: Props) {
   const { stage, statuses, subject, outlined, earned, onTap, onMove } = props;
   const surface = useRef<View>(null);
 
@@ -54,7 +57,6 @@ export const WorldMap = memo((props: Props) => {
 
   const { taps, touched } = useTaps(stage, onTap, moves.zoomIn);
   const gesture = useMapGesture(rig, stage, taps, onMove);
-  const actions = useMapAccess(moves, stage);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -64,7 +66,7 @@ export const WorldMap = memo((props: Props) => {
         accessible
         role="img"
         aria-label={props.summary}
-        {...actions}
+        {...mapActions(moves, stage, props.labelOf)}
         style={styles.surface}
       >
         <Layers
@@ -72,6 +74,7 @@ export const WorldMap = memo((props: Props) => {
           view={stage}
           sheet={sheet}
           statuses={statuses}
+          language={props.language}
           outlined={earned ?? outlined}
           touched={touched}
           earned={earned}
@@ -79,7 +82,7 @@ export const WorldMap = memo((props: Props) => {
       </View>
     </GestureDetector>
   );
-});
+}
 
 const styles = StyleSheet.create({
   surface: { ...StyleSheet.absoluteFill, overflow: 'hidden' },

@@ -8,6 +8,7 @@ import { ChoiceChips } from '../../../components/ui/ChoiceChips';
 import { CONTINENTS } from '../../../domain/catalogue';
 import type { Region } from '../../../domain/map/framing';
 import { measureProgress } from '../../../domain/progress';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { Legend } from '../components/Legend';
 import { ProgressCard } from '../components/ProgressCard';
 import { WorldMap, type WorldMapProps } from '../components/WorldMap';
@@ -27,6 +28,7 @@ interface Props extends WorldMapProps {
 export function MapTabView(props: Props) {
   const { onChooseRegion, onSurprise, onOpenList, ...map } = props;
   const { t } = useTranslation();
+  const language = useLanguage();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { stage, screenProps, gapProps } = useStage();
@@ -44,6 +46,8 @@ export function MapTabView(props: Props) {
           {...map}
           ref={moves}
           stage={stage}
+          language={language}
+          labelOf={action => t(`map.${action}`)}
           summary={t('map.summary', { visited, wish, total })}
         />
       )}

@@ -1,0 +1,83 @@
+// Drives the map through its real gesture handler, with the events that the native side sends.
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { getCountry } from '../src/domain/catalogue';
+import { project } from '../src/domain/map/projection';
+
+const TOUCH = { down: 1, move: 2, up: 3 };
+
+const emit = (name, event) =>
+  act(() => {
+    const { handlerTag } = getByGestureTestId('world-map');
+    DeviceEventEmitter.emit(name, { handlerTag, ...event });
+  });
+
+function touches(eventType, spots) {
+  const allTouches = spots.map((spot, id) => ({ id, ...spot }));
+  emit('onGestureHandlerEvent', {
+    eventType,
+    allTouches,
+    changedTouches: allTouches,
+  });
+}
+
+/** Puts fingers down on the first list of spots, moves them through the rest, and lifts them. */
+export function touchMap(first, ...moves) {
+  touches(TOUCH.down, first);
+  moves.forEach(spots => touches(TOUCH.move, spots));
+  touches(TOUCH.up, moves.at(-1) ?? first);
+  emit('onGestureHandlerStateChange', {
+    oldState: State.ACTIVE,
+    state: State.END,
+    velocityX: 0,
+    velocityY: 0,
+  });
+}
+
+/** Lets the map's timers and animations run, on real or fake timers. */
+export const letMapRun = milliseconds =>
+  act(() =>
+    'clock' in setTimeout
+      ? jest.advanceTimersByTimeAsync(milliseconds)
+      : new Promise(resolve => setTimeout(resolve, milliseconds)),
+  );
+
+/** Where the map's top left corner is on the screen, and its scale. */
+export function paintedCamera() {
+  const camera = screen.getByTestId('map-camera', {
+    includeHiddenElements: true,
+  });
+  const { translateX, translateY, scaleX } = Object.assign(
+    {},
+    ...getAnimatedStyle(camera).transform,
+  );
+  return { x: translateX, y: translateY, zoom: scaleX };
+}
+
+export function spotOf(place) {
+  const { x, y, zoom } = paintedCamera();
+  const point = project(place);
+  return { x: x + point.x * zoom, y: y + point.y * zoom };
+}
+
+/** Taps a place, and waits until a double tap is ruled out. */
+export async function tapMapAt(place) {
+  touchMap([spotOf(place)]);
+  // The touch reaches the JavaScript thread a moment after the UI thread.
+  await letMapRun(0);
+  await letMapRun(200);
+}
+
+export const tapCountryOnMap = iso2 => tapMapAt(getCountry(iso2).centroid);
+
+/** A country's fill on the Map tab, written as the palette writes it. */
+export function fillOnMap(iso2) {
+  const shape = screen.getByTestId(`land-${iso2}`, {
+    includeHiddenElements: true,
+  });
+  const argb = (shape.props.fill.payload + 2 ** 32).toString(16);
+  return `#${argb.slice(-6).toUpperCase()}`;
+}
