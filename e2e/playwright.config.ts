@@ -1,9 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from '../scripts/chromium';
+import { SITE_PORT } from './support/ports';
 
 // Set this to test a site that is served already.
 const ownSite = process.env.E2E_SITE;
-const builtSite = 'http://127.0.0.1:4173';
+const builtSite = `http://127.0.0.1:${SITE_PORT}`;
 
 export default defineConfig({
   testDir: '.',
@@ -25,12 +26,9 @@ export default defineConfig({
   webServer: ownSite
     ? undefined
     : {
-        command:
-          'npm run -s build:web && npx vite preview --config web/vite.config.mts --host 127.0.0.1 --port 4173 --strictPort',
+        command: 'npx tsx e2e/serve.ts',
         cwd: '..',
         url: builtSite,
-        timeout: 180_000,
-        // The stand-in, whatever .env says.
-        env: { ASSISTANT_RELAY_URL: '', ASSISTANT_STAND_IN: 'instant' },
+        timeout: 300_000,
       },
 });

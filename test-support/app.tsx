@@ -1,5 +1,6 @@
 // Drives the real app through its screens.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -9,6 +10,7 @@ import App from '../App';
 import { standInRelay } from '../src/api/standIn';
 import { useLifecycle } from '../src/store/lifecycle';
 import { device } from './device';
+import { forgetOpenFiles } from './nativeSqlite';
 
 export const TODAY = '2026-03-15';
 
@@ -27,6 +29,7 @@ export async function wait(ms = 0) {
 }
 
 export async function launchApp() {
+  forgetOpenFiles();
   useLifecycle.setState(useLifecycle.getInitialState());
   render(<App />);
   await wait();
@@ -35,7 +38,9 @@ export async function launchApp() {
 /** Ends the process as the OS would, with its timers and requests, and launches again. */
 export async function restartApp() {
   screen.unmount();
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   await launchApp();
 }
 
@@ -51,7 +56,8 @@ export async function press(target) {
   await wait();
 }
 
-export const openTab = name => press(screen.getByRole('tab', { name }));
+export const openTab = name =>
+  press(screen.getAllByTestId(/^tab-/).find(tab => textsIn(tab)[0] === name));
 
 export async function type(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -118,8 +124,14 @@ export function textsIn(element) {
 }
 
 export const textOf = testId => textsIn(screen.getByTestId(testId)).join(' ');
+// FlashList places its rows, whose order in the tree means nothing.
+const topOf = node =>
+  node ? (StyleSheet.flatten(node.props.style)?.top ?? topOf(node.parent)) : 0;
+
+export const allInOrder = testId =>
+  screen.queryAllByTestId(testId).sort((a, b) => topOf(a) - topOf(b));
 export const textsOfAll = testId =>
-  screen.queryAllByTestId(testId).map(element => textsIn(element).join(' '));
+  allInOrder(testId).map(element => textsIn(element).join(' '));
 
 export async function readStats() {
   await openTab('Stats');

@@ -1,6 +1,6 @@
 // NativeModules.SQLite on better-sqlite3: the storage library's own JavaScript runs above
 // it, and real SQLite with a real file below.
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import Database from 'better-sqlite3';
@@ -13,6 +13,8 @@ let filesMade = 0;
 
 export const disk = {
   file: '',
+  /** WAL on iOS and newer Android, PERSIST on older Android. */
+  journalMode: 'WAL',
   /** While set, statements that match it fail. */
   failing: null,
   /** While set, each COMMIT waits for it. */
@@ -21,9 +23,19 @@ export const disk = {
   /** A fresh install. */
   wipe() {
     disk.file = path.join(folder, `${filesMade++}.db`);
+    disk.journalMode = 'WAL';
     disk.failing = null;
     disk.holdCommit = null;
   },
+
+  /** The database and its journals, end to end. */
+  bytes: () =>
+    Buffer.concat(
+      ['', '-wal', '-journal']
+        .map(ending => disk.file + ending)
+        .filter(existsSync)
+        .map(file => readFileSync(file)),
+    ),
 
   /** Reads or writes behind the app's back. */
   run(sql, ...params) {
@@ -62,9 +74,9 @@ export const nativeSqlite = {
     connection?.close();
     connection = new Database(disk.file);
     try {
-      // As on iOS: a new file gets a write-ahead log, and foreign keys start off.
+      // As on a phone: a new file gets its journal mode, and foreign keys start off.
       if (connection.pragma('page_count', { simple: true }) === 0) {
-        connection.pragma('journal_mode = WAL');
+        connection.pragma(`journal_mode = ${disk.journalMode}`);
       }
       connection.pragma('foreign_keys = OFF');
       connection.pragma('synchronous = OFF');
@@ -85,3 +97,11 @@ export const nativeSqlite = {
     done(runBatch(executes));
   },
 };
+
+/** The library remembers its open files until the process ends. */
+export function forgetOpenFiles() {
+  const {
+    SQLitePlugin,
+  } = require('react-native-sqlite-storage/lib/sqlite.core');
+  delete SQLitePlugin.prototype.openDBs['journal.db'];
+}

@@ -33,3 +33,8 @@ body {
     outline: 1px solid color-mix(in srgb, CanvasText 15%, Canvas);
   }
 }
+
+/* Grows with its text, as a phone's multiline field does. */
+textarea {
+  field-sizing: content;
+}

@@ -70,6 +70,8 @@ export async function swipeAway(page: Page, element) {
       touchPoints: at(step),
     });
   }
+  // Lifted at speed, the finger starts a fling, and Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(150);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],

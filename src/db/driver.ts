@@ -14,4 +14,6 @@ export interface SqlDriver {
 export const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',
   'PRAGMA secure_delete = ON',
+  // Older Android keeps its rollback journal, and the erased text in it, unless told this.
+  'PRAGMA journal_size_limit = 0',
 ];

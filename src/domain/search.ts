@@ -25,7 +25,7 @@ function fold(text: string): Folded {
     .replace(APOSTROPHES_AND_INVISIBLES, '')
     .replace(/&/g, ' and ')
     .replace(PUNCTUATION, ' ')
-    .replace(/ the(?= \S)/g, '')
+    .replace(/^ the(?= \S)/, '')
     .trimEnd();
   return { words, letters: words.replace(/ /g, '') };
 }

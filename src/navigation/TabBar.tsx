@@ -6,7 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import User from 'lucide-react-native/icons/user';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { size, space } from '../theme/measures';
@@ -22,6 +22,9 @@ const ICONS = {
   Profile: User,
 };
 
+// VoiceOver has no word for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 interface TabProps {
   name: keyof TabRoutes;
   selected: boolean;
@@ -36,7 +39,8 @@ const Tab = memo(({ name, selected, navigation }: TabProps) => {
   const color = selected ? 'primary' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
+      testID={`tab-${name}`}
       aria-selected={selected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={t(`tab.${name}`)}

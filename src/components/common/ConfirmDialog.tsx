@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { floatingShadow, radius, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { DialogLayer } from './layers';
 
 export interface Confirmation {
   title: string;
@@ -20,16 +22,9 @@ export interface Confirmation {
 export function ConfirmDialog(props: Confirmation) {
   const { t } = useTranslation();
   const styles = useStyles();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      animationType="fade"
-      aria-label={props.title}
-      onRequestClose={props.onCancel}
-    >
+    <DialogLayer label={props.title} onDismiss={props.onCancel}>
       <View style={styles.scrim}>
         <ScrollView
           style={styles.dialog}
@@ -55,7 +50,7 @@ export function ConfirmDialog(props: Confirmation) {
           </View>
         </ScrollView>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 

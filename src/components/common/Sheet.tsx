@@ -8,12 +8,14 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { ToastHost } from './toast';
+import { useDragToClose } from './useDragToClose';
 
 interface Props {
   title: string;
@@ -27,6 +29,7 @@ interface Props {
 export function Sheet({ title, onClose, footer, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const drag = useDragToClose(onClose);
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -44,20 +47,28 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         onPress={onClose}
         style={StyleSheet.absoluteFill}
       />
-      <View
+      <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: bottom + space.m }]}
+        style={[styles.panel, { paddingBottom: bottom + space.m }, drag.style]}
       >
-        <View style={styles.grabber} />
-        <View style={styles.header}>
-          <Text role="heading" variant="title" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton label={t('common.close')} icon={X} onPress={onClose} />
-        </View>
+        <GestureDetector gesture={drag.gesture}>
+          <View>
+            <View style={styles.grabber} />
+            <View style={styles.header}>
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                label={t('common.close')}
+                icon={X}
+                onPress={onClose}
+              />
+            </View>
+          </View>
+        </GestureDetector>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}
@@ -66,8 +77,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
-      <ToastHost />
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -20,7 +20,8 @@ interface Props {
   onDelete: () => void;
   /** Names the gesture for tests. */
   id: string;
-  children: ReactNode;
+  /** A row must ignore presses while `swiping`: a mouse released over it clicks it. */
+  children: (swiping: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ onDelete, id, children }: Props) {
@@ -61,9 +62,7 @@ export function SwipeToDelete({ onDelete, id, children }: Props) {
             <Trash2 size={22} strokeWidth={1.8} color={palette.onDanger} />
           </View>
         )}
-        <Animated.View style={slide}>{children}</Animated.View>
-        {/* A mouse released over the row would otherwise click it. */}
-        {swiping && <View style={StyleSheet.absoluteFill} />}
+        <Animated.View style={slide}>{children(swiping)}</Animated.View>
       </View>
     </GestureDetector>
   );

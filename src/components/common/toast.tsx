@@ -15,6 +15,7 @@ import {
 import { themedStyles } from '../../theme/themedStyles';
 import { usePalette } from '../../theme/ThemeProvider';
 import { Text } from '../ui/Text';
+import { ToastLayer } from './layers';
 
 const ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
 type ToastType = keyof typeof ICONS;
@@ -25,11 +26,14 @@ export function showToast(text: string, type: ToastType = 'success') {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+export const showSaveFailed = () =>
+  showToast(i18n.t('common.saveFailed'), 'error');
+
 /** Waits for a write, and says so if it failed. */
 export async function reportFailure(write: Promise<boolean>) {
   const saved = await write;
   if (!saved) {
-    showToast(i18n.t('common.saveFailed'), 'error');
+    showSaveFailed();
   }
   return saved;
 }
@@ -56,19 +60,20 @@ const renderCard = (params: ToastConfigParams<unknown>) => (
 );
 const config = { success: renderCard, info: renderCard, error: renderCard };
 
-/** The host mounted last gets the toasts: a native modal hides the app's, so a sheet has its own. */
 export function ToastHost() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={styles.layer}>
-      <Toast
-        config={config}
-        topOffset={top + space.s}
-        visibilityTime={motion.toast}
-        swipeable={false}
-      />
-    </View>
+    <ToastLayer>
+      <View style={styles.layer}>
+        <Toast
+          config={config}
+          topOffset={top + space.s}
+          visibilityTime={motion.toast}
+          swipeable={false}
+        />
+      </View>
+    </ToastLayer>
   );
 }
 

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../theme/measures';
+import { useSidewaysWheel } from './useSidewaysWheel';
 
 interface Props {
   /** Names the group for a screen reader. */
@@ -11,6 +12,8 @@ interface Props {
 }
 
 export function ChipRow({ label, wrap, children }: Props) {
+  const scroller = useRef<ScrollView>(null);
+  useSidewaysWheel(scroller);
   const row = (
     <View
       role="group"
@@ -24,6 +27,7 @@ export function ChipRow({ label, wrap, children }: Props) {
     row
   ) : (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ export const common = {
   appName: ['Country Visit Tracker', '旅行足跡', '旅行足迹'],
   back: ['Back', '返回', '返回'],
   close: ['Close', '關閉', '关闭'],
+  ok: ['OK', '確定', '确定'],
   cancel: ['Cancel', '取消', '取消'],
   delete: ['Delete', '刪除', '删除'],
   retry: ['Retry', '重試', '重试'],

@@ -31,23 +31,25 @@ export const ChatRow = memo(({ conversation, onOpen, onDelete }: Props) => {
   );
   return (
     <SwipeToDelete id={title} onDelete={askToDelete}>
-      <View style={styles.frame}>
-        <Row
-          testID="chat"
-          title={title}
-          detail={country ? `${nameIn(country, language)} · ${date}` : date}
-          onPress={() => onOpen(conversation)}
-          style={styles.row}
-        />
-        {/* Over the row, not in it: a screen reader cannot reach a button inside another. */}
-        <IconButton
-          label={t('assistant.deleteChat', { title })}
-          icon={Trash2}
-          color="textSecondary"
-          onPress={askToDelete}
-          style={styles.trash}
-        />
-      </View>
+      {swiping => (
+        <View style={styles.frame}>
+          <Row
+            testID="chat"
+            title={title}
+            detail={country ? `${nameIn(country, language)} · ${date}` : date}
+            onPress={() => swiping || onOpen(conversation)}
+            style={styles.row}
+          />
+          {/* Over the row, not in it: a screen reader cannot reach a button inside another. */}
+          <IconButton
+            label={t('assistant.deleteChat', { title })}
+            icon={Trash2}
+            color="textSecondary"
+            onPress={askToDelete}
+            style={styles.trash}
+          />
+        </View>
+      )}
     </SwipeToDelete>
   );
 });

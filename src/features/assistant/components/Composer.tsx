@@ -9,6 +9,7 @@ import { isSendable, MESSAGE_LIMIT } from '../../../domain/chat';
 import { countCodePoints, tidy } from '../../../domain/text';
 import { radius, space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
+import { submitOnEnter } from '../utils/submitOnEnter';
 
 interface Props {
   editable: boolean;
@@ -25,7 +26,7 @@ export function Composer({ editable, canSend, onSend }: Props) {
   const length = countCodePoints(tidy(text));
 
   async function send() {
-    if (await onSend(text)) {
+    if (canSend && (await onSend(text))) {
       input.current?.clear();
       setText('');
     }
@@ -44,8 +45,7 @@ export function Composer({ editable, canSend, onSend }: Props) {
           invalid={length > MESSAGE_LIMIT}
           onChangeText={setText}
           enterKeyHint="send"
-          submitBehavior="submit"
-          onSubmitEditing={send}
+          {...submitOnEnter(send)}
           style={[styles.field, !editable && styles.readOnly]}
         />
         <IconButton

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import uuid from 'react-native-uuid';
-import { reportFailure } from '../../../components/common/toast';
+import { showSaveFailed } from '../../../components/common/toast';
 import { findCountry } from '../../../domain/catalogue';
 import type { Message } from '../../../domain/chat';
 import { useLoad } from '../../../hooks/useLoad';
@@ -41,20 +41,16 @@ export function AssistantTab() {
 
   const ask = useCallback(
     async (draft: Pick<Message, 'id' | 'text'>) => {
-      const outcome = askAssistant(draft, language);
-      await reportFailure(outcome.then(result => result !== 'failed'));
-      return (await outcome) === 'asked';
+      const outcome = await askAssistant(draft, language);
+      if (outcome === 'failed') {
+        showSaveFailed();
+      } else if (outcome === 'asked' && draft.id === draftId.current) {
+        draftId.current = uuid.v4();
+      }
+      return outcome === 'asked';
     },
     [language],
   );
-
-  async function send(text: string) {
-    const asked = !hindrance && (await ask({ id: draftId.current, text }));
-    if (asked) {
-      draftId.current = uuid.v4();
-    }
-    return asked;
-  }
 
   return (
     <AssistantTabView
@@ -72,7 +68,7 @@ export function AssistantTab() {
         onClearCountry: () => setSubject({ countryIso2: null }),
         onTopic: topic => setSubject({ topic }),
       }}
-      onSend={send}
+      onSend={text => ask({ id: draftId.current, text })}
       onRetry={ask}
       onNewChat={() => startNewChat()}
       onHistory={() => navigation.navigate('ChatHistory')}

@@ -17,16 +17,18 @@ export const StampRow = memo(({ stamp, onEdit, onDelete }: Props) => {
   const askToDelete = useCallback(() => onDelete(stamp), [onDelete, stamp]);
   return (
     <SwipeToDelete id={stamp.visitDate} onDelete={askToDelete}>
-      <Row
-        testID="stamp"
-        title={formatDate(t, stamp.visitDate)}
-        detail={stamp.note}
-        trailing={<Chevron />}
-        onPress={() => onEdit(stamp)}
-        accessibilityHint={t('stamps.edit')}
-        accessibilityActions={[{ name: 'delete', label: t('stamps.delete') }]}
-        onAccessibilityAction={askToDelete}
-      />
+      {swiping => (
+        <Row
+          testID="stamp"
+          title={formatDate(t, stamp.visitDate)}
+          detail={stamp.note}
+          trailing={<Chevron />}
+          onPress={() => swiping || onEdit(stamp)}
+          accessibilityHint={t('stamps.edit')}
+          accessibilityActions={[{ name: 'delete', label: t('stamps.delete') }]}
+          onAccessibilityAction={askToDelete}
+        />
+      )}
     </SwipeToDelete>
   );
 });

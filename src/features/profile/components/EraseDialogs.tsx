@@ -7,7 +7,7 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Asks twice in one dialog: iOS drops a modal that opens while another closes. */
+/** Asks twice, in one dialog that changes its words. */
 export function EraseDialogs({ onErase, onCancel }: Props) {
   const { t } = useTranslation();
   const [again, setAgain] = useState(false);

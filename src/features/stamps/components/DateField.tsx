@@ -40,7 +40,11 @@ export function DateField({ label, date, invalid, onChange }: DateFieldProps) {
   function openPicker() {
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open(options);
+      DateTimePickerAndroid.open({
+        ...options,
+        positiveButton: { label: t('common.ok') },
+        negativeButton: { label: t('common.cancel') },
+      });
     } else {
       setWheelsOpen(!wheelsOpen);
     }

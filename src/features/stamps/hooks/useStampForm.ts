@@ -1,7 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { reportFailure, showToast } from '../../../components/common/toast';
+import {
+  reportFailure,
+  showSaveFailed,
+  showToast,
+} from '../../../components/common/toast';
 import {
   checkStamp,
   type Stamp,
@@ -9,13 +13,8 @@ import {
 } from '../../../domain/stamp';
 import { deleteStamp, saveStamp } from '../../../store/journal';
 import { today } from '../../../store/today';
-import { useFinish } from './useFinish';
 
-export function useStampForm(
-  countryIso2: string,
-  stamp: Stamp | undefined,
-  close: () => void,
-) {
+export function useStampForm(countryIso2: string, stamp: Stamp | undefined) {
   const { t } = useTranslation();
   const [initial] = useState(() => ({
     id: stamp?.id ?? uuid.v4(),
@@ -26,7 +25,7 @@ export function useStampForm(
   const [busy, setBusy] = useState(false);
   // State changes a render too late to stop a second tap in the same frame.
   const locked = useRef(false);
-  const { finished, finish } = useFinish(close);
+  const [finished, setFinished] = useState(false);
 
   /** The write gives the toast to close with, or nothing to stay open. */
   async function submit(write: () => Promise<string | undefined>) {
@@ -37,7 +36,8 @@ export function useStampForm(
     setBusy(true);
     const toast = await write();
     if (toast) {
-      finish(toast);
+      showToast(toast);
+      setFinished(true);
     } else {
       locked.current = false;
       setBusy(false);
@@ -47,6 +47,7 @@ export function useStampForm(
   return {
     fields,
     busy,
+    finished,
     check: checkStamp(fields, today(), stamp?.visitDate),
     hasEdits:
       !finished &&
@@ -61,7 +62,7 @@ export function useStampForm(
           countryIso2,
         });
         if (outcome === 'failed') {
-          showToast(t('common.saveFailed'), 'error');
+          showSaveFailed();
         } else if (outcome !== 'invalid') {
           return t(`stamps.${outcome}`);
         }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
 import { DeleteStampDialog } from '../../../components/common/DeleteStampDialog';
@@ -21,8 +21,13 @@ export function StampSheet({ route, navigation }: ScreenProps<'StampSheet'>) {
     };
   });
   const close = useCallback(() => navigation.goBack(), [navigation]);
-  const form = useStampForm(iso2, stamp, close);
+  const form = useStampForm(iso2, stamp);
   const leaving = useLeaveGuard(form.hasEdits);
+  // Closing waits a render, for the leave guard to stand down.
+  useEffect(
+    () => (form.finished ? close() : undefined),
+    [form.finished, close],
+  );
   const [deleting, setDeleting] = useState(false);
 
   return (

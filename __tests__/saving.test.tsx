@@ -1,0 +1,86 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  button,
+  launchApp,
+  openCountry,
+  openTab,
+  press,
+  textOf,
+  textsOfAll,
+  type,
+  wait,
+} from '../test-support/app';
+import { disk } from '../test-support/nativeSqlite';
+
+const FAILED = "Couldn't save — try again";
+const count = table => disk.run(`SELECT * FROM ${table}`).length;
+
+beforeEach(async () => {
+  await launchApp();
+  await openCountry('JP');
+});
+
+test('two taps on Save in one frame write one stamp, and close only the sheet', async () => {
+  await press('Stamp visit');
+  const save = button('Save');
+  act(() => {
+    fireEvent.press(save);
+    fireEvent.press(save);
+  });
+  await wait();
+  expect(textsOfAll('stamp')).toEqual(['15 Mar 2026']);
+});
+
+test('a write that fails halfway changes nothing, and keeps the sheet and its text', async () => {
+  await press('Add to wish list');
+  await press('Stamp visit');
+  await type('Note', 'Kyoto');
+  disk.failing = /DELETE FROM wishes/;
+  await press('Save');
+  expect(screen.getByText(FAILED)).toBeOnTheScreen();
+  expect([count('stamps'), count('wishes')]).toEqual([0, 1]);
+
+  disk.failing = null;
+  await press('Save');
+  expect(textsOfAll('stamp')).toEqual(['15 Mar 2026 Kyoto']);
+  expect([count('stamps'), count('wishes')]).toEqual([1, 0]);
+});
+
+test('a write that hangs is reported, and a retry after it lands writes no twin', async () => {
+  let release;
+  await press('Stamp visit');
+  await type('Note', 'Kyoto');
+  disk.holdCommit = new Promise(resolve => (release = resolve));
+  await press('Save');
+  expect(button('Save')).toBeDisabled();
+  await wait(8000);
+  expect(screen.getByText(FAILED)).toBeOnTheScreen();
+
+  release();
+  await type('Note', 'Kyoto and Nara');
+  await press('Save');
+  expect(textsOfAll('stamp')).toEqual(['15 Mar 2026 Kyoto and Nara']);
+});
+
+test('a failed wish or setting is reported and not shown', async () => {
+  disk.failing = /COMMIT/;
+  await press('Add to wish list');
+  expect(screen.getByText(FAILED)).toBeOnTheScreen();
+  expect(textOf('country-card')).toBe('Japan Asia Unexplored');
+  await press('Back');
+  await wait(3000);
+  await openTab('Profile');
+  await press('Dark');
+  expect(screen.getByText(FAILED)).toBeOnTheScreen();
+  expect(button('Dark')).not.toBeSelected();
+});
+
+test('stamps that cannot be read offer Retry', async () => {
+  await press('Back');
+  disk.failing = /FROM stamps WHERE/;
+  await openCountry('FR');
+  expect(screen.getByText("Couldn't load this")).toBeOnTheScreen();
+  disk.failing = null;
+  await press('Retry');
+  expect(screen.queryByText("Couldn't load this")).toBeNull();
+});

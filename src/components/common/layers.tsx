@@ -1,0 +1,27 @@
+// Ways to draw above every screen. iOS has its own in layers.ios.tsx.
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+export interface DialogLayerProps {
+  label: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+export function DialogLayer({ label, onDismiss, children }: DialogLayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+/** Sheets are drawn inside the navigator, so a later sibling is above them already. */
+export const ToastLayer = ({ children }: { children: ReactNode }) => children;

@@ -1,0 +1,196 @@
+// The contract that both repositories keep.
+import { DEFAULT_SETTINGS } from '../../domain/settings';
+import { createMemoryRepository } from '../memoryRepository';
+import { openDriver } from '../openDriver';
+import { openSqliteRepository } from '../sqlite/openSqliteRepository';
+
+const at = hour => `2026-01-01T0${hour}:00:00.000Z`;
+const stamp = (id, countryIso2, visitDate, more = {}) => ({
+  id,
+  countryIso2,
+  visitDate,
+  note: null,
+  createdAt: at(0),
+  updatedAt: at(0),
+  ...more,
+});
+const chat = (id, more = {}) => ({
+  id,
+  countryIso2: null,
+  title: id,
+  createdAt: at(0),
+  updatedAt: at(0),
+  ...more,
+});
+const message = (id, conversationId, more = {}) => ({
+  id,
+  conversationId,
+  role: 'user',
+  text: id,
+  status: 'sending',
+  createdAt: at(0),
+  ...more,
+});
+const ids = rows => rows.map(row => row.id);
+const EMPTY = { visits: [], wishes: [], recent: [], lastSavedDate: null };
+
+describe.each(['SQLite', 'memory'])('the %s repository', kind => {
+  let driver;
+  let repository;
+  beforeEach(async () => {
+    driver = kind === 'SQLite' ? await openDriver() : undefined;
+    repository = driver
+      ? await openSqliteRepository(driver)
+      : createMemoryRepository();
+  });
+  afterEach(() => driver?.close());
+
+  test('starts empty', async () => {
+    expect(await repository.readOverview()).toEqual(EMPTY);
+    expect(await repository.readSettings()).toEqual(DEFAULT_SETTINGS);
+  });
+
+  test.each([null, "'); DROP TABLE stamps; --", '京都 👨‍👩‍👧\n"?1"', '007'])(
+    'keeps the note %j',
+    async note => {
+      const saved = stamp('a', 'NA', '1900-01-01', { note });
+      await repository.saveStamp(saved);
+      expect(await repository.readStamps('NA')).toEqual([saved]);
+    },
+  );
+
+  test('orders stamps by date, then creation, then insertion, which an edit keeps', async () => {
+    await repository.saveStamp(
+      stamp('created later', 'FR', '2020-01-01', { createdAt: at(1) }),
+    );
+    await repository.saveStamp(stamp('first', 'FR', '2020-01-01'));
+    await repository.saveStamp(stamp('second', 'FR', '2020-01-01'));
+    await repository.saveStamp(stamp('newest', 'FR', '2021-01-01'));
+    await repository.saveStamp(
+      stamp('first', 'FR', '2020-01-01', {
+        note: 'x',
+        createdAt: at(5),
+        updatedAt: at(5),
+      }),
+    );
+    const stamps = await repository.readStamps('FR');
+    expect(ids(stamps)).toEqual(['newest', 'created later', 'second', 'first']);
+    expect(stamps[3]).toMatchObject({
+      note: 'x',
+      createdAt: at(0),
+      updatedAt: at(5),
+    });
+    expect(await repository.readOverview()).toMatchObject({
+      recent: stamps,
+      lastSavedDate: '2020-01-01',
+    });
+  });
+
+  test('sums up each country, and keeps the ten most recent', async () => {
+    for (let year = 2010; year < 2022; year++) {
+      await repository.saveStamp(
+        stamp(`${year}`, year % 3 ? 'JP' : 'FR', `${year}-06-01`),
+      );
+    }
+    await repository.deleteStamp('2010');
+    const { visits, recent } = await repository.readOverview();
+    expect(visits).toEqual([
+      { iso2: 'FR', stampCount: 3, firstDate: '2013-06-01' },
+      { iso2: 'JP', stampCount: 8, firstDate: '2011-06-01' },
+    ]);
+    expect([recent.length, recent[0].id, recent[9].id]).toEqual([
+      10,
+      '2021',
+      '2012',
+    ]);
+  });
+
+  test('a stamp ends a wish for good, and bars a new one', async () => {
+    for (const countryIso2 of ['PE', 'JP', 'CL', 'AR']) {
+      await repository.addWish({ countryIso2, addedAt: at(0) });
+    }
+    await repository.addWish({ countryIso2: 'PE', addedAt: at(1) });
+    await repository.removeWish('CL');
+    await repository.saveStamp(stamp('a', 'JP', '2020-01-01'));
+    await repository.addWish({ countryIso2: 'JP', addedAt: at(2) });
+    await repository.deleteStamp('a');
+    expect((await repository.readOverview()).wishes).toEqual([
+      { countryIso2: 'AR', addedAt: at(0) },
+      { countryIso2: 'PE', addedAt: at(0) },
+    ]);
+  });
+
+  test('changes only the settings that it is given', async () => {
+    await repository.updateSettings({
+      theme: 'dark',
+      pickerExcludeVisited: false,
+    });
+    await repository.updateSettings({ language: 'zh-Hant' });
+    expect(await repository.readSettings()).toEqual({
+      theme: 'dark',
+      language: 'zh-Hant',
+      pickerContinent: 'any',
+      pickerExcludeVisited: false,
+    });
+  });
+
+  test('a retried question moves to the end, and its reply follows it', async () => {
+    await repository.saveQuestion(chat('c'), message('q1', 'c'), [1000]);
+    await repository.markFailed('q1');
+    await repository.saveQuestion(
+      chat('other', { updatedAt: at(2) }),
+      message('x', 'other'),
+      [],
+    );
+    await repository.saveQuestion(
+      chat('c', { title: 'ignored', countryIso2: 'PE' }),
+      message('q2', 'c'),
+      [],
+    );
+    await repository.markFailed('q2');
+    await repository.saveQuestion(
+      chat('c', { countryIso2: 'PE' }),
+      message('q1', 'c'),
+      [1000, 2000],
+    );
+    await repository.saveReply(
+      'q1',
+      message('r', 'c', {
+        role: 'assistant',
+        status: 'sent',
+        createdAt: at(3),
+      }),
+    );
+    expect(
+      (await repository.readMessages('c')).map(m => `${m.id} ${m.status}`),
+    ).toEqual(['q2 failed', 'q1 sent', 'r sent']);
+    expect(await repository.readConversations()).toEqual([
+      chat('c', { countryIso2: 'PE', updatedAt: at(3) }),
+      chat('other', { updatedAt: at(2) }),
+    ]);
+    expect(await repository.readSends()).toEqual([1000, 2000]);
+  });
+
+  test('deleting a chat takes its messages and any late reply, and leaves the sends', async () => {
+    await repository.saveQuestion(chat('c'), message('q', 'c'), []);
+    await repository.saveSends([5]);
+    await repository.deleteConversation('c');
+    await repository.saveReply('q', message('r', 'c'));
+    expect(await repository.readConversations()).toEqual([]);
+    expect(await repository.readMessages('c')).toEqual([]);
+    expect(await repository.readSends()).toEqual([5]);
+  });
+
+  test('erases everything', async () => {
+    await repository.saveStamp(stamp('a', 'FR', '2020-01-01'));
+    await repository.addWish({ countryIso2: 'JP', addedAt: at(0) });
+    await repository.saveQuestion(chat('c'), message('q', 'c'), [1]);
+    await repository.updateSettings({ theme: 'dark' });
+    await repository.eraseAll();
+    expect(await repository.readOverview()).toEqual(EMPTY);
+    expect(await repository.readSettings()).toEqual(DEFAULT_SETTINGS);
+    expect(await repository.readConversations()).toEqual([]);
+    expect(await repository.readMessages('c')).toEqual([]);
+    expect(await repository.readSends()).toEqual([]);
+  });
+});

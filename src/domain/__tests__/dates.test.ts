@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+import { anyDate, holds } from '../../../test-support/properties';
+import { findDateProblem, fromPickerInstant, toPickerInstant } from '../dates';
+import { checkStamp } from '../stamp';
+
+test.each([
+  ['2026-03-15', null],
+  ['1900-01-01', null],
+  ['1965-07-04', null],
+  ['2024-02-29', null],
+  ['2026-03-16', 'future'],
+  ['1899-12-31', 'tooEarly'],
+  ['0002-05-14', 'tooEarly'],
+  ['2023-02-29', 'notADate'],
+  ['1900-02-29', 'notADate'],
+  ['2023-13-01', 'notADate'],
+  ['2023-5-14', 'notADate'],
+  ['', 'notADate'],
+])('%j on 2026-03-15: %s', (date, problem) => {
+  expect(findDateProblem(date, '2026-03-15')).toBe(problem);
+});
+
+test('every allowed date is valid and comes back from the picker unchanged', () => {
+  holds(
+    fc.property(anyDate(), date => {
+      expect(findDateProblem(date, '2026-03-15')).toBeNull();
+      expect(fromPickerInstant(toPickerInstant(date))).toBe(date);
+    }),
+  );
+});
+
+test('a stored date left alone is valid even when it lies ahead', () => {
+  const fields = { visitDate: '2026-03-16', note: '' };
+  expect(checkStamp(fields, '2026-03-15', '2026-03-16').valid).toBe(true);
+  expect(checkStamp(fields, '2026-03-15', '2026-03-17').valid).toBe(false);
+});
