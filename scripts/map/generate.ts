@@ -1,16 +1,20 @@
 // Writes the map's data: what the world view needs, and the finer shapes for zooming in.
-import { grow, overlaps, union, type Box } from '../../src/domain/map/geometry';
+import type { Position } from 'geojson';
 import {
-  COARSE_UP_TO,
-  MEDIUM_UP_TO,
-  writePath,
-} from '../../src/domain/map/pathData';
+  boxAround,
+  grow,
+  overlaps,
+  union,
+  type Box,
+} from '../../src/domain/map/geometry';
+import { COARSE_UP_TO, writePath } from '../../src/domain/map/pathData';
 import { cldrNames } from '../catalogue/cldrNames';
 import { countryList } from '../catalogue/countryList';
 import { emitGenerated, jsonRows } from '../generated';
 import { heartland } from './labelPoints';
-import { levelFor, polygonPath } from './levels';
+import { levelFor } from './levels';
 import { areaOf, boxOf } from './measure';
+import { packBorders, packPolygons } from './pack';
 import { roomForName } from './room';
 import { SIACHEN, sourceLands } from './source';
 
@@ -24,8 +28,12 @@ if (missing.length > 0) {
 }
 
 const coarse = levelFor(COARSE_UP_TO);
-const medium = levelFor(MEDIUM_UP_TO);
-const fine = levelFor(Infinity);
+
+// A minus sign parts two numbers as well as a space does.
+const linePath = (line: Position[]) =>
+  writePath(line.flat()).replace(/ -/g, '-');
+const polygonPath = (rings: Position[][]) =>
+  rings.map(ring => `${linePath(ring.slice(0, -1))}z`).join('');
 
 const round = (value: number) => +value.toFixed(3);
 
@@ -51,40 +59,23 @@ const lands = [...sourceLands].map(([code, polygons]) => {
     anchor: { x: round(point.x), y: round(point.y) },
     size: round(Math.sqrt(areaOf(rings[0]))),
     room: round(roomForName(code, point)),
-    frame: frameAround(boxOf(rings[0]), parts).map(round),
+    frame: frameAround(boxOf(rings[0]), parts),
+    extent: union([boxAround(point, 0), ...parts]).map(round),
     d: coarse.polygons(code).map(polygonPath).join('') || polygonPath(rings),
   };
 });
 
-const polygonRows = [...sourceLands.keys()].flatMap(code => {
-  const simpler = medium.polygons(code);
-  return fine
-    .polygons(code)
-    .flatMap((rings, index) =>
-      rings.length > 0
-        ? [
-            [
-              code,
-              boxOf(rings[0]),
-              polygonPath(simpler[index]),
-              polygonPath(rings),
-            ],
-          ]
-        : [],
-    );
-});
-
-const borderRows = fine.borders.map((line, index) => [
-  '',
-  boxOf(line),
-  writePath(medium.borders[index]),
-  writePath(line),
-]);
+const polygonRows = [...sourceLands.keys()].map(
+  code => `"${code}":${JSON.stringify(packPolygons(code))}`,
+);
 
 emitGenerated('src/assets/map/lands.json', jsonRows(lands));
 emitGenerated(
   'src/assets/map/coarse-borders.json',
-  jsonRows(coarse.borders.map(writePath)),
+  jsonRows(coarse.borders.map(linePath)),
 );
-emitGenerated('src/assets/map/polygons.json', jsonRows(polygonRows));
-emitGenerated('src/assets/map/borders.json', jsonRows(borderRows));
+emitGenerated(
+  'src/assets/map/polygons.json',
+  `{\n${polygonRows.join(',\n')}\n}\n`,
+);
+emitGenerated('src/assets/map/borders.json', jsonRows(packBorders()));

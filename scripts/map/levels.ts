@@ -4,7 +4,7 @@ import { feature } from 'topojson-client';
 import { topology } from 'topojson-server';
 import { presimplify, simplify } from 'topojson-simplify';
 import type * as TopoJson from 'topojson-specification';
-import { GRID, writePath } from '../../src/domain/map/pathData';
+import { GRID } from '../../src/domain/map/pathData';
 import { areaOf } from './measure';
 import { sourceLands, type Rings } from './source';
 
@@ -31,10 +31,6 @@ function findBorderArcs() {
   return owners.flatMap((codes, arc) => (codes.size > 1 ? [arc] : []));
 }
 const borderArcs = findBorderArcs();
-
-/** A fill closes itself, so the repeated last point is dropped. */
-export const polygonPath = (rings: Rings) =>
-  rings.map(ring => `${writePath(ring.slice(0, -1))}z`).join('');
 
 /** The world with as much detail as shows at a zoom. Indexes agree between levels. */
 export function levelFor(zoom: number) {

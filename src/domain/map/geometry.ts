@@ -20,7 +20,7 @@ export function clamp(value: number, min: number, max: number) {
 
 export function distance(a: Point, b: Point) {
   'worklet';
-  return Math.hypot(a.x - b.x, a.y - b.y);
+  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 }
 
 export function boxAround({ x, y }: Point, reach: number): Box {

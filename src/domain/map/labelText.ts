@@ -2,21 +2,27 @@ export const LABEL_FONT_SIZE = 11;
 export const LABEL_LINE_HEIGHT = 13;
 export const LABEL_HALO = 1.5;
 
-const HAN = /[\u2E80-\uFFEF]/;
-
 // In ems, at or a little above Pretendard SemiBold's widest of each group.
-function letterWidth(letter: string) {
-  if (HAN.test(letter) || /[mwMW]/.test(letter)) {
-    return 1;
-  }
-  if (/[fijlrtI .,’'()-]/.test(letter)) {
-    return 0.37;
-  }
-  return /[A-Z&]/.test(letter) ? 0.74 : 0.6;
-}
+const GROUPS = {
+  'fijlrtI .,’()-': 0.37,
+  'ABCDEFGHJKLNOPQRSTUVXYZ&': 0.74,
+  mwMW: 1,
+};
+const WIDTHS = new Map(
+  Object.entries(GROUPS).flatMap(([letters, width]) =>
+    letters.split('').map(letter => [letter, width] as const),
+  ),
+);
+const FIRST_HAN = '\u2E80';
 
 const widthOf = (line: string) =>
-  [...line].reduce((sum, letter) => sum + letterWidth(letter), 0);
+  line
+    .split('')
+    .reduce(
+      (sum, letter) =>
+        sum + (WIDTHS.get(letter) ?? (letter < FIRST_HAN ? 0.6 : 1)),
+      0,
+    );
 
 /** Ems. A wider name takes two lines if it has a space to break at. */
 const WIDEST_LINE = 6;

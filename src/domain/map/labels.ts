@@ -2,7 +2,7 @@
 // never reshuffles names, and they cannot overlap even in the middle of a pinch.
 import { nameIn, type Language } from '../language';
 import { DOT_RADIUS, DOTTED, hasDot } from './dots';
-import { boxAround, clamp, type Box } from './geometry';
+import { boxAround, clamp, union, type Box } from './geometry';
 import { setName } from './labelText';
 import { LANDS, type Land } from './lands';
 
@@ -27,29 +27,18 @@ const DOT_LABELS_FROM = 3.5;
 /** A worse place is taken only if the name then shows this many times sooner. */
 const WORTH_MOVING = 1.6;
 
-/** The zooms between which two markers overlap along one axis. */
-function clash(gap: number, low: number, high: number) {
-  const step = gap || 1e-9;
-  return step > 0 ? [low / step, high / step] : [high / step, low / step];
-}
-
 /** The zoom from which a box at a land's label point stays clear of a marker. */
-function clearFrom(land: Land, box: Box, other: Marker) {
-  const [xFrom, xTo] = clash(
-    other.land.anchor.x - land.anchor.x,
-    box[0] - other.box[2],
-    box[2] - other.box[0],
-  );
-  if (xTo <= other.fromZoom) {
-    return 0;
-  }
-  const [yFrom, yTo] = clash(
-    other.land.anchor.y - land.anchor.y,
-    box[1] - other.box[3],
-    box[3] - other.box[1],
-  );
-  const until = Math.min(xTo, yTo);
-  return until > Math.max(xFrom, yFrom, other.fromZoom) ? until : 0;
+function clearFrom({ anchor }: Land, box: Box, other: Marker) {
+  // Along each axis the two overlap between two zooms. They clash where those ranges meet.
+  const apartX = other.land.anchor.x - anchor.x || 1e-9;
+  const apartY = other.land.anchor.y - anchor.y || 1e-9;
+  const x0 = (box[0] - other.box[2]) / apartX;
+  const x1 = (box[2] - other.box[0]) / apartX;
+  const y0 = (box[1] - other.box[3]) / apartY;
+  const y1 = (box[3] - other.box[1]) / apartY;
+  const from = Math.max(Math.min(x0, x1), Math.min(y0, y1), other.fromZoom);
+  const until = Math.min(Math.max(x0, x1), Math.max(y0, y1));
+  return until > from ? until : 0;
 }
 
 /** Best first: around a dot, or centred on the label point and then shifted off it. */
@@ -74,6 +63,24 @@ function roomFrom(land: Land, width: number) {
 const byImportance = (a: Land, b: Land) =>
   Number(b.isCountry) - Number(a.isCountry) || b.size - a.size;
 
+/** The markers that come within a box of a land's label point at this zoom or beyond. */
+function markersNear(
+  { anchor }: Land,
+  reach: Box,
+  zoom: number,
+  all: Marker[],
+) {
+  return all.filter(({ land, box, fromZoom }) => {
+    const both = fromZoom > zoom ? fromZoom : zoom;
+    const x = (land.anchor.x - anchor.x) * both;
+    const y = (land.anchor.y - anchor.y) * both;
+    return (
+      (x > 0 ? x + box[0] < reach[2] : x + box[2] > reach[0]) &&
+      (y > 0 ? y + box[1] < reach[3] : y + box[3] > reach[1])
+    );
+  });
+}
+
 function placeAll(language: Language, fontScale: number): Label[] {
   const taken: Marker[] = DOTTED.map(land => ({
     land,
@@ -82,14 +89,17 @@ function placeAll(language: Language, fontScale: number): Label[] {
   }));
   return [...LANDS].sort(byImportance).map(land => {
     const { lines, width, height } = setName(nameIn(land, language), fontScale);
-    const label = placesFor(land, width, height)
+    const earliest = roomFrom(land, width);
+    const places = placesFor(land, width, height);
+    const near = markersNear(land, union(places), earliest, taken);
+    const label = places
       .map(box => ({
         land,
         lines,
         box,
-        fromZoom: taken.reduce(
-          (zoom, other) => Math.max(zoom, clearFrom(land, box, other)),
-          roomFrom(land, width),
+        fromZoom: Math.max(
+          earliest,
+          ...near.map(other => clearFrom(land, box, other)),
         ),
       }))
       .reduce((a, b) => (b.fromZoom * WORTH_MOVING < a.fromZoom ? b : a));

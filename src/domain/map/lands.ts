@@ -16,18 +16,16 @@ export interface Land {
   room: number;
   /** Its main polygon and the islands near it. */
   frame: Box;
+  /** All of it, its farthest islands included. */
+  extent: Box;
   /** Path data of its coarse shape. */
   d: string;
 }
 
-export const LANDS: readonly Land[] = lands.map(({ names, frame, ...land }) => {
+// JSON has arrays where Land has tuples, and names only for other land.
+export const LANDS: readonly Land[] = (lands as unknown as Land[]).map(land => {
   const country = findCountry(land.code);
-  return {
-    ...land,
-    names: country?.names ?? names!,
-    isCountry: country !== undefined,
-    frame: [frame[0], frame[1], frame[2], frame[3]],
-  };
+  return { ...land, names: country?.names ?? land.names, isCountry: !!country };
 });
 
 export const COARSE_BORDERS = coarseBorders.join('');

@@ -6,71 +6,79 @@ import {
   encloses,
   overlaps,
   type Point,
-  type Ring,
 } from './geometry';
-import { getLand, type Land } from './lands';
-import { MEDIUM_UP_TO, readPath } from './pathData';
-import { POLYGONS, type Piece } from './pieces';
+import { LANDS, type Land } from './lands';
+import { FINEST, GRID, levelAt } from './pathData';
+import { piecesIn, POLYGONS, ringsOf } from './pieces';
 
 /** Points: half a fingertip, but less far out, where that much would leave no open sea. */
 const nearMissReach = (zoom: number) => Math.min(22, 8 + 2 * zoom);
 
-const readRings = new Map<Piece, Ring[]>();
+const onGrid = ({ x, y }: Point) => ({ x: x * GRID, y: y * GRID });
 
-function ringsOf(polygon: Piece) {
-  if (!readRings.has(polygon)) {
-    readRings.set(polygon, readPath(polygon[3]));
-  }
-  return readRings.get(polygon)!;
-}
-
-interface Candidate {
-  code: string;
-  /** Map units from the tap. */
+/** A land, and the map units from the tap to it. */
+interface Near {
+  land: Land | null;
   away: number;
 }
 
-const nearer = (a: Candidate, b: Candidate) => (b.away < a.away ? b : a);
+function nearestDot(point: Point) {
+  const nearest: Near = { land: null, away: Infinity };
+  for (const land of DOTTED) {
+    const away = distance(land.anchor, point);
+    if (away < nearest.away) {
+      nearest.land = land;
+      nearest.away = away;
+    }
+  }
+  return nearest;
+}
 
 function landHolding(point: Point) {
   const spot = boxAround(point, 0);
-  const holder = POLYGONS.find(
-    polygon => overlaps(polygon[1], spot) && encloses(ringsOf(polygon), point),
+  return LANDS.find(
+    ({ code, extent }) =>
+      overlaps(extent, spot) &&
+      piecesIn(POLYGONS[code], spot, FINEST).some(polygon =>
+        encloses(ringsOf(polygon), onGrid(point)),
+      ),
   );
-  return holder && getLand(holder[0]);
 }
 
-function shoresWithin(reach: number, point: Point, zoom: number) {
-  const around = boxAround(point, reach);
-  // Nobody aims at an islet that is not drawn.
-  const drawn = ([, , medium]: Piece) => zoom > MEDIUM_UP_TO || medium !== '';
-  return POLYGONS.filter(
-    polygon => overlaps(polygon[1], around) && drawn(polygon),
-  ).map(polygon => ({
-    code: polygon[0],
-    away: distanceToEdge(ringsOf(polygon), point),
-  }));
+/** Only of what is drawn at this zoom: nobody aims at an islet that cannot be seen. */
+function nearerShore(than: Near, point: Point, zoom: number) {
+  let nearest = than;
+  const around = boxAround(point, than.away);
+  for (const land of LANDS.filter(({ extent }) => overlaps(extent, around))) {
+    for (const polygon of piecesIn(
+      POLYGONS[land.code],
+      around,
+      levelAt(zoom),
+    )) {
+      const away = distanceToEdge(ringsOf(polygon), onGrid(point)) / GRID;
+      if (away < nearest.away) {
+        nearest = { land, away };
+      }
+    }
+  }
+  return nearest;
 }
 
 /** The land that a tap at this map point means, or null for open sea. */
 export function locate(point: Point, zoom: number): Land | null {
   const holder = landHolding(point);
-  const dot = DOTTED.map(({ code, anchor }) => ({
-    code,
-    away: distance(anchor, point),
-  })).reduce(nearer);
+  const dot = nearestDot(point);
 
   // A dot wins over the land under it, but never takes that land's own middle.
   const onDot =
     dot.away * zoom <= dotReach(zoom) &&
     !(holder && distance(holder.anchor, point) < dot.away);
   if (onDot) {
-    return getLand(dot.code);
+    return dot.land;
   }
   if (holder) {
     return holder;
   }
-  const reach = nearMissReach(zoom) / zoom;
-  const nearest = shoresWithin(reach, point, zoom).reduce(nearer, dot);
-  return nearest.away <= reach ? getLand(nearest.code) : null;
+  const openSea = { land: null, away: nearMissReach(zoom) / zoom };
+  return nearerShore(dot.away < openSea.away ? dot : openSea, point, zoom).land;
 }

@@ -1,8 +1,8 @@
 import { toMap, type Camera, type Size } from './camera';
-import { intersection, overlaps, type Box } from './geometry';
-import { COARSE_BORDERS, getLand, LANDS, type Land } from './lands';
-import { COARSE_UP_TO, MEDIUM_UP_TO } from './pathData';
-import { BORDERS, POLYGONS, type Piece } from './pieces';
+import { grow, intersection, overlaps, type Box } from './geometry';
+import { COARSE_BORDERS, LANDS, type Land } from './lands';
+import { COARSE_UP_TO, levelAt } from './pathData';
+import { BORDERS, pathOf, piecesIn, POLYGONS, type Piece } from './pieces';
 import { WORLD_HEIGHT, WORLD_WIDTH } from './projection';
 
 /** A part of the map, drawn once for one zoom and then moved as a bitmap. */
@@ -14,6 +14,8 @@ export interface Sheet {
 
 /** Drawn beyond each side of the view, as a share of the view. */
 const MARGIN = 0.25;
+/** Points. */
+const MARKER_MARGIN = 40;
 
 /** With room for the islands that lie across the cut. */
 const WHOLE_MAP: Box = [-1, 0, WORLD_WIDTH + 1, Math.ceil(WORLD_HEIGHT)];
@@ -49,6 +51,12 @@ export function sheetFor(camera: Camera, view: Size): Sheet {
   return cutOut({ box, zoom: camera.zoom }, WHOLE_MAP);
 }
 
+/** Where dots and names are shown: little more than the view, as each costs time in a pinch. */
+export function markedArea(camera: Camera, view: Size): Sheet {
+  const box = grow(viewBox(camera, view, 0), MARKER_MARGIN / camera.zoom);
+  return { box, zoom: camera.zoom };
+}
+
 /** Points. */
 export function sheetSize({ box, zoom }: Sheet): Size {
   return {
@@ -68,17 +76,6 @@ export function coverage(sheet: Sheet, camera: Camera, view: Size) {
     : 1;
 }
 
-function pathsOn({ box, zoom }: Sheet, pieces: readonly Piece[]) {
-  const level = zoom > MEDIUM_UP_TO ? 3 : 2;
-  const paths = new Map<string, string>();
-  for (const piece of pieces) {
-    if (piece[level] !== '' && overlaps(piece[1], box)) {
-      paths.set(piece[0], (paths.get(piece[0]) ?? '') + piece[level]);
-    }
-  }
-  return paths;
-}
-
 export interface Drawing {
   shapes: { land: Land; d: string }[];
   borders: string;
@@ -94,11 +91,15 @@ export function drawingOf(sheet: Sheet): Drawing {
   if (sheet.zoom <= COARSE_UP_TO) {
     return COARSE_DRAWING;
   }
+  const level = levelAt(sheet.zoom);
+  const draw = (pieces: readonly Piece[], end: 'z' | '') =>
+    piecesIn(pieces, sheet.box, level)
+      .map(piece => pathOf(piece, level, end))
+      .join('');
   return {
-    shapes: [...pathsOn(sheet, POLYGONS)].map(([code, d]) => ({
-      land: getLand(code),
-      d,
-    })),
-    borders: pathsOn(sheet, BORDERS).get('') ?? '',
+    shapes: LANDS.filter(({ extent }) => overlaps(extent, sheet.box)).map(
+      land => ({ land, d: draw(POLYGONS[land.code], 'z') }),
+    ),
+    borders: draw(BORDERS, ''),
   };
 }

@@ -22,6 +22,7 @@ interface Props {
   live: DerivedValue<Camera>;
   view: Size;
   sheet: Sheet;
+  marked: Sheet;
   statuses: Statuses;
   language: Language;
   outlined: Land | null;
@@ -31,7 +32,8 @@ interface Props {
 
 /** Everything that the camera moves: pictures, which it scales, and markers, which it does not. */
 export function Layers(props: Props) {
-  const { live, view, sheet, statuses, outlined, touched, earned } = props;
+  const { live, view, sheet, marked, statuses, outlined, touched, earned } =
+    props;
   const drawing = useMemo(() => drawingOf(sheet), [sheet]);
   // Markers follow this alone, so a pan costs them nothing.
   const zoom = useDerivedValue(() => live.value.zoom);
@@ -61,11 +63,11 @@ export function Layers(props: Props) {
         )}
       </Animated.View>
       <Animated.View style={[layerStyles.origin, layerStyles.moving, markers]}>
-        <Dots statuses={statuses} zoom={zoom} />
+        <Dots area={marked} statuses={statuses} zoom={zoom} />
         {earned && <Ripple key={earned.code} land={earned} zoom={zoom} />}
         <Names
           language={props.language}
-          sheet={sheet}
+          area={marked}
           statuses={statuses}
           zoom={zoom}
         />

@@ -1,35 +1,20 @@
-import type { ReactNode } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  type DerivedValue,
-} from 'react-native-reanimated';
-import { dotScale } from '../../../domain/map/dots';
-import type { Point } from '../../../domain/map/geometry';
-import { layerStyles } from '../utils/layerStyles';
-import { onPixel } from '../utils/onPixel';
-
-interface Props {
-  at: Point;
-  zoom: DerivedValue<number>;
-  /** Hidden when farther out. */
-  fromZoom?: number;
-  /** Shrinks with the dots on the world view. */
-  isDot?: boolean;
-  children: ReactNode;
-}
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { layerStyles, placement } from '../utils/layerStyles';
+import { markerPlace } from '../utils/markerPlace';
+import type { MarkerProps } from './Marker.types';
 
 /** Keeps its children on a map point, and their size steady through a pinch. */
-export function Marker({ at, zoom, fromZoom = 0, isDot, children }: Props) {
-  const place = useAnimatedStyle(() => ({
-    opacity: zoom.value >= fromZoom ? 1 : 0,
-    transform: [
-      { translateX: onPixel(at.x * zoom.value) },
-      { translateY: onPixel(at.y * zoom.value) },
-      { scale: isDot ? dotScale(zoom.value) : 1 },
-    ],
-  }));
+export function Marker(props: MarkerProps) {
+  const { at, zoom, fromZoom = 0, isDot = false, children } = props;
+  const place = useAnimatedStyle(() => {
+    const { x, y, scale } = markerPlace(at, zoom.value, isDot);
+    return {
+      opacity: zoom.value < fromZoom ? 0 : 1,
+      transform: placement(x, y, scale).transform,
+    };
+  });
   return (
-    <Animated.View style={[layerStyles.origin, layerStyles.moving, place]}>
+    <Animated.View style={[layerStyles.origin, place]}>
       {children}
     </Animated.View>
   );

@@ -6,18 +6,24 @@ import type { Language } from '../../../domain/language';
 import { DOTTED, hasDot } from '../../../domain/map/dots';
 import { boxAround, overlaps } from '../../../domain/map/geometry';
 import { LABELS_FROM, placeLabels } from '../../../domain/map/labels';
+import type { Land } from '../../../domain/map/lands';
 import type { Sheet } from '../../../domain/map/sheet';
 import type { Statuses } from '../../../domain/status';
 import { Dot } from './Dot';
 import { Name } from './Name';
 
 interface Props {
+  /** The part of the map to mark, and the zoom that it is drawn for. */
+  area: Sheet;
   statuses: Statuses;
   zoom: DerivedValue<number>;
 }
 
-export const Dots = memo(({ statuses, zoom }: Props) =>
-  DOTTED.map(land => (
+const isIn = (area: Sheet, land: Land) =>
+  overlaps(area.box, boxAround(land.anchor, 0));
+
+export const Dots = memo(({ area, statuses, zoom }: Props) =>
+  DOTTED.filter(land => isIn(area, land)).map(land => (
     <Dot
       key={land.code}
       land={land}
@@ -28,21 +34,16 @@ export const Dots = memo(({ statuses, zoom }: Props) =>
 );
 
 interface NamesProps extends Props {
-  sheet: Sheet;
   language: Language;
 }
 
-/** The names on the sheet that have room at its zoom. */
-export const Names = memo(({ sheet, statuses, zoom, language }: NamesProps) => {
+/** The names in the area that have room at its zoom. */
+export const Names = memo(({ area, statuses, zoom, language }: NamesProps) => {
   const fontScale = Math.min(2, useWindowDimensions().fontScale);
   const labels =
-    sheet.zoom < LABELS_FROM ? [] : placeLabels(language, fontScale);
+    area.zoom < LABELS_FROM ? [] : placeLabels(language, fontScale);
   return labels
-    .filter(
-      ({ land, fromZoom }) =>
-        fromZoom <= sheet.zoom &&
-        overlaps(boxAround(land.anchor, 0), sheet.box),
-    )
+    .filter(({ land, fromZoom }) => fromZoom <= area.zoom && isIn(area, land))
     .map(label => (
       <Name
         key={label.land.code}

@@ -5,7 +5,6 @@ import { DOT_RADIUS, dotScale, hasDot } from '../../../domain/map/dots';
 import { grow, overlaps } from '../../../domain/map/geometry';
 import type { Land } from '../../../domain/map/lands';
 import { GRID } from '../../../domain/map/pathData';
-import { extentOf } from '../../../domain/map/pieces';
 import { cutOut, type Drawing, type Sheet } from '../../../domain/map/sheet';
 import { usePalette } from '../../../theme/ThemeProvider';
 import { OnMap } from './OnMap';
@@ -26,7 +25,7 @@ export const Outline = memo(({ land, sheet, drawing, pressed }: Props) => {
   const palette = usePalette();
   const { zoom } = sheet;
   const ring = DOT_RADIUS * dotScale(zoom) + RING_GAP;
-  const extent = grow(extentOf(land), (ring + 2) / zoom);
+  const extent = grow(land.extent, (ring + 2) / zoom);
   if (!overlaps(extent, sheet.box)) {
     return null;
   }

@@ -16,7 +16,7 @@ import { useMoves, type Moves } from '../hooks/useMoves';
 import { useRedrawInMidMove, useSheet } from '../hooks/useSheet';
 import { useSubject } from '../hooks/useSubject';
 import { useTaps } from '../hooks/useTaps';
-import { useWheel } from '../hooks/useWheel';
+import { useBrowserInput } from '../hooks/useBrowserInput';
 import { mapActions, type MapAction } from '../utils/mapActions';
 import { Layers } from './Layers';
 
@@ -46,14 +46,14 @@ export function WorldMap(props: Props) {
   const surface = useRef<View>(null);
 
   const [first] = useState(() => cameraFor(subject ?? WORLD, stage));
-  const { sheet, redraw } = useSheet(first, stage);
+  const { sheet, marked, redraw } = useSheet(first, stage);
   const rig = useCamera(first, redraw);
   useRedrawInMidMove(rig.live, sheet, stage, redraw);
 
   const moves = useMoves(rig, stage, onMove);
   useImperativeHandle(props.ref, () => moves, [moves]);
   useSubject(subject, earned, stage, moves);
-  useWheel(surface, moves);
+  useBrowserInput(surface, moves);
 
   const { taps, touched } = useTaps(stage, onTap, moves.zoomIn);
   const gesture = useMapGesture(rig, stage, taps, onMove);
@@ -73,6 +73,7 @@ export function WorldMap(props: Props) {
           live={rig.live}
           view={stage}
           sheet={sheet}
+          marked={marked}
           statuses={statuses}
           language={props.language}
           outlined={earned ?? outlined}

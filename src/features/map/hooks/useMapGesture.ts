@@ -10,6 +10,7 @@ import {
   type Stage,
 } from '../../../domain/map/framing';
 import { distance, type Point } from '../../../domain/map/geometry';
+import { beforePaint } from '../utils/beforePaint';
 import { gripOf } from '../utils/grip';
 import type { CameraRig } from './useCamera';
 import type { Taps } from './useTaps';
@@ -20,12 +21,6 @@ const TAP_SLOP = 8;
 const SLOWEST_FLING = 150;
 /** Milliseconds. No fling follows a finger that rested this long, or a pinch this recent. */
 const FLING_WINDOW = 100;
-
-// Platforms list touches in different orders.
-const inOrder = (touches: TouchData[]) => {
-  'worklet';
-  return touches.slice().sort((a, b) => a.id - b.id);
-};
 
 /**
  * One recogniser, read through its raw touches. Separate pan and pinch recognisers each
@@ -38,6 +33,8 @@ export function useMapGesture(
   onGrab: () => void,
 ) {
   const reducedMotion = useReducedMotion();
+  // Where the fingers are, and where they were when the camera last followed them.
+  const fingers = useSharedValue(gripOf([]));
   const grip = useSharedValue(gripOf([]));
   const mayTap = useSharedValue(false);
   const draggedAt = useSharedValue(0);
@@ -56,6 +53,37 @@ export function useMapGesture(
         scheduleOnRN(cancel);
         scheduleOnRN(onGrab);
       }
+    };
+
+    const follow = () => {
+      'worklet';
+      const from = grip.value;
+      const to = fingers.value;
+      const travel = distance(from, to);
+      if (
+        mayTap.value ? travel < TAP_SLOP : travel === 0 && from.span === to.span
+      ) {
+        return;
+      }
+      grab();
+      grip.value = to;
+      if (from.count !== to.count) {
+        return;
+      }
+      if (from.span > 0 && to.span > 0) {
+        hold(pinch(current(), stage, from, to, to.span / from.span, range));
+        pinched.value = { at: Date.now(), x: to.x, y: to.y };
+      } else {
+        hold(drag(current(), to.x - from.x, to.y - from.y));
+        draggedAt.value = Date.now();
+      }
+    };
+
+    /** A finger came or went: the map stays put, and follows the new set from here. */
+    const regrip = (touches: TouchData[]) => {
+      'worklet';
+      follow();
+      fingers.value = grip.value = gripOf(touches);
     };
 
     const release = (velocity: Point) => {
@@ -84,47 +112,30 @@ export function useMapGesture(
       .minDistance(0)
       .activeCursor('grabbing')
       .onTouchesDown(event => {
-        const next = gripOf(inOrder(event.allTouches));
-        if (grip.value.fingers === 0) {
+        const isFirst = grip.value.count === 0;
+        regrip(event.allTouches);
+        if (isFirst) {
           const stopsFlight = isFlying();
           const camera = current();
           hold(camera);
           mayTap.value = true;
-          scheduleOnRN(press, next, camera, stopsFlight);
+          scheduleOnRN(press, grip.value, camera, stopsFlight);
           if (stopsFlight) {
             scheduleOnRN(onGrab);
           }
         }
-        if (next.fingers > 1) {
+        if (grip.value.count > 1) {
           grab();
         }
-        grip.value = next;
       })
       .onTouchesMove(event => {
-        const from = grip.value;
-        const to = gripOf(inOrder(event.allTouches));
-        if (mayTap.value && distance(from, to) < TAP_SLOP) {
-          return;
-        }
-        grab();
-        grip.value = to;
-        if (from.fingers !== to.fingers) {
-          return;
-        }
-        if (from.span > 0 && to.span > 0) {
-          hold(pinch(current(), stage, from, to, to.span / from.span, range));
-          pinched.value = { at: Date.now(), x: to.x, y: to.y };
-        } else {
-          hold(drag(current(), to.x - from.x, to.y - from.y));
-          draggedAt.value = Date.now();
-        }
+        fingers.value = gripOf(event.allTouches);
+        beforePaint(follow);
       })
       .onTouchesUp(event => {
         // Some platforms still list the lifted finger.
         const lifted = event.changedTouches.map(touch => touch.id);
-        grip.value = gripOf(
-          inOrder(event.allTouches).filter(({ id }) => !lifted.includes(id)),
-        );
+        regrip(event.allTouches.filter(({ id }) => !lifted.includes(id)));
         if (mayTap.value) {
           mayTap.value = false;
           scheduleOnRN(lift);
@@ -136,7 +147,7 @@ export function useMapGesture(
           mayTap.value = false;
           scheduleOnRN(cancel);
         }
-        grip.value = gripOf([]);
+        regrip([]);
         release({ x: event.velocityX, y: event.velocityY });
       });
   }, [
@@ -145,6 +156,7 @@ export function useMapGesture(
     taps,
     onGrab,
     reducedMotion,
+    fingers,
     grip,
     mayTap,
     draggedAt,

@@ -10,7 +10,6 @@ import {
 } from '../../../domain/map/framing';
 import { overlaps, type Point } from '../../../domain/map/geometry';
 import type { Land } from '../../../domain/map/lands';
-import { extentOf } from '../../../domain/map/pieces';
 import { viewBox } from '../../../domain/map/sheet';
 import type { CameraRig } from './useCamera';
 
@@ -52,7 +51,7 @@ export function useMoves(rig: CameraRig, stage: Stage, onMove: () => void) {
       flyTo: (to: Camera) => scheduleOnUI(() => fly(hopTo(current(), to))),
       /** Flies to a country only if none of it is in view. */
       reveal(land: Land) {
-        const extent = extentOf(land);
+        const { extent } = land;
         const to = cameraFor({ country: land.code }, stage);
         scheduleOnUI(() => {
           if (!overlaps(extent, viewBox(destination(), stage, 0))) {

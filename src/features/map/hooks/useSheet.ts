@@ -6,7 +6,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Camera, Size } from '../../../domain/map/camera';
-import { coverage, sheetFor, type Sheet } from '../../../domain/map/sheet';
+import {
+  coverage,
+  markedArea,
+  sheetFor,
+  type Sheet,
+} from '../../../domain/map/sheet';
 
 // A phone draws an Svg on the UI thread, so in mid-move it is done only when the
 // picture has become poor, and seldom.
@@ -29,8 +34,14 @@ export function useSheet(first: Camera, view: Size) {
       ),
     [],
   );
-  const sheet = useMemo(() => sheetFor(drawn, view), [drawn, view]);
-  return { sheet, redraw };
+  return useMemo(
+    () => ({
+      sheet: sheetFor(drawn, view),
+      marked: markedArea(drawn, view),
+      redraw,
+    }),
+    [drawn, view, redraw],
+  );
 }
 
 export function useRedrawInMidMove(

@@ -3,4 +3,4 @@ import type { View } from 'react-native';
 import type { Moves } from './useMoves';
 
 /** A phone has no wheel. */
-export function useWheel(_map: RefObject<View | null>, _moves: Moves) {}
+export function useBrowserInput(_map: RefObject<View | null>, _moves: Moves) {}

@@ -10,7 +10,7 @@ const PIXELS_TO_A_LINE = 33;
 const QUIET = 120;
 
 /** The wheel and a trackpad's pinch zoom about the pointer; a sideways swipe pans. */
-export function useWheel(map: RefObject<View | null>, moves: Moves) {
+export function useBrowserInput(map: RefObject<View | null>, moves: Moves) {
   useEffect(() => {
     const element = map.current as unknown as HTMLElement;
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -37,10 +37,20 @@ export function useWheel(map: RefObject<View | null>, moves: Moves) {
       timer = setTimeout(moves.settle, QUIET);
     }
 
-    element.addEventListener('wheel', onWheel, { passive: false });
+    const listening = new AbortController();
+    const { signal } = listening;
+    element.addEventListener('wheel', onWheel, { signal, passive: false });
+    // The gesture handler listens on this element. Further up, React and
+    // react-native-web would spend part of each frame on moves that nothing there wants.
+    for (const move of ['pointermove', 'touchmove']) {
+      element.addEventListener(move, event => event.stopPropagation(), {
+        signal,
+        passive: true,
+      });
+    }
     return () => {
       clearTimeout(timer);
-      element.removeEventListener('wheel', onWheel);
+      listening.abort();
     };
   }, [map, moves]);
 }
