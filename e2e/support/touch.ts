@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 
 export interface Spot {
@@ -63,6 +64,16 @@ export async function fingersOn(page: Page) {
       await fingers.move([to], steps);
       await page.waitForTimeout(150);
       await fingers.up();
+    },
+    /** Lifts at speed. The moves are not awaited, so that a busy page cannot slow them. */
+    async flick(from: Spot, to: Spot) {
+      await fingers.down(from);
+      const moves = [];
+      for (let step = 1; step <= 8; step++) {
+        await delay(16);
+        moves.push(send('touchMove', [between(from, to, step / 8)]));
+      }
+      await Promise.all([...moves, fingers.up()]);
     },
     async pinch(at: Spot, fromSpan: number, toSpan: number, steps?: number) {
       await fingers.down(...astride(at, fromSpan));
