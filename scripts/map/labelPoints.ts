@@ -2,20 +2,21 @@ import polylabel from 'polylabel';
 import { distance, type Point } from '../../src/domain/map/geometry';
 import { GRID } from '../../src/domain/map/pathData';
 import { project, unproject } from '../../src/domain/map/projection';
+import { areaOf } from './measure';
 import { sourceLands, type Rings } from './source';
 
 // The atlas gives the Vatican no area, and puts it a kilometre west.
 const VATICAN = project({ lat: 41.9022, lng: 12.4534 });
-// Kiribati's widest atoll lies beyond the cut, at the far side from the rest of Oceania.
+// Kiribati's largest atoll lies beyond the cut, at the far side from the rest of Oceania.
 const GILBERT_ISLANDS = project({ lat: 1, lng: 173 });
 
 function innermost(rings: Rings) {
   const pole = polylabel(rings as [number, number][][], 0.5);
   const point: Point = { x: pole[0] / GRID, y: pole[1] / GRID };
-  return { rings, point, clearance: pole.distance };
+  return { rings, point };
 }
 
-/** The polygon that carries a land's name, and the point farthest inside it. */
+/** A land's largest polygon, and the point farthest inside it. */
 export function heartland(code: string) {
   const [best] = sourceLands
     .get(code)!
@@ -23,7 +24,7 @@ export function heartland(code: string) {
     .filter(
       ({ point }) => code !== 'KI' || distance(point, GILBERT_ISLANDS) < 2,
     )
-    .sort((a, b) => b.clearance - a.clearance);
+    .sort((a, b) => areaOf(b.rings[0]) - areaOf(a.rings[0]));
   return code === 'VA' ? { ...best, point: VATICAN } : best;
 }
 

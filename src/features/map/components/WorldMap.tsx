@@ -13,7 +13,7 @@ import type { Statuses } from '../../../domain/status';
 import { useCamera } from '../hooks/useCamera';
 import { useMapGesture } from '../hooks/useMapGesture';
 import { useMoves, type Moves } from '../hooks/useMoves';
-import { useRedrawInMidMove, useSheet } from '../hooks/useSheet';
+import { useRedrawInFlight, useSheet } from '../hooks/useSheet';
 import { useSubject } from '../hooks/useSubject';
 import { useTaps } from '../hooks/useTaps';
 import { useBrowserInput } from '../hooks/useBrowserInput';
@@ -48,7 +48,7 @@ export function WorldMap(props: Props) {
   const [first] = useState(() => cameraFor(subject ?? WORLD, stage));
   const { sheet, marked, redraw } = useSheet(first, stage);
   const rig = useCamera(first, redraw);
-  useRedrawInMidMove(rig.live, sheet, stage, redraw);
+  useRedrawInFlight(rig, sheet, stage, redraw);
 
   const moves = useMoves(rig, stage, onMove);
   useImperativeHandle(props.ref, () => moves, [moves]);

@@ -1,9 +1,5 @@
 import { startTransition, useCallback, useMemo, useState } from 'react';
-import {
-  useAnimatedReaction,
-  useSharedValue,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Camera, Size } from '../../../domain/map/camera';
 import {
@@ -12,9 +8,10 @@ import {
   sheetFor,
   type Sheet,
 } from '../../../domain/map/sheet';
+import type { CameraRig } from './useCamera';
 
-// A phone draws an Svg on the UI thread, so in mid-move it is done only when the
-// picture has become poor, and seldom.
+// A phone draws an Svg on the UI thread, so it is never done under the fingers. A flight
+// can go much further, and gets a redraw when the picture has become poor, but seldom.
 const LEAST_COVERAGE = 0.7;
 const MOST_STRETCH = 3;
 /** Milliseconds. */
@@ -44,8 +41,8 @@ export function useSheet(first: Camera, view: Size) {
   );
 }
 
-export function useRedrawInMidMove(
-  live: DerivedValue<Camera>,
+export function useRedrawInFlight(
+  { live, isFlying }: CameraRig,
   sheet: Sheet,
   view: Size,
   redraw: (camera: Camera) => void,
@@ -54,6 +51,9 @@ export function useRedrawInMidMove(
   useAnimatedReaction(
     () => live.value,
     camera => {
+      if (!isFlying()) {
+        return;
+      }
       const poor =
         camera.zoom > sheet.zoom * MOST_STRETCH ||
         coverage(sheet, camera, view) < LEAST_COVERAGE;

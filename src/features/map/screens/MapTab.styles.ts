@@ -20,14 +20,14 @@ export const useStyles = themedStyles(palette => ({
   header: { ...open, gap: space.xs, paddingTop: space.row },
   wideHeader: { flexDirection: 'row', alignItems: 'center', gap: 0 },
   progress: { ...open, marginHorizontal: space.m },
-  wideProgress: { width: '42%', marginRight: 0 },
+  wideProgress: { width: '42%', minWidth: 288, marginRight: 0 },
   regions: open,
   wideRegions: { flex: 1 },
   body: { ...open, flex: 1, justifyContent: 'flex-end' },
   // What is framed may reach beside the zoom buttons, but not under the legend's row.
-  gap: { ...StyleSheet.absoluteFill, bottom: 96, pointerEvents: 'none' },
+  gap: { ...StyleSheet.absoluteFill, bottom: 140, pointerEvents: 'none' },
   // In landscape there is room between the legend and the buttons.
-  wideGap: { top: space.s, bottom: space.s },
+  wideGap: { top: space.s, bottom: space.s, left: 128, right: 168 },
   footer: {
     ...open,
     flexDirection: 'row',
