@@ -51,7 +51,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['dist', 'storybook-static', '!.storybook', '!.eslintrc.js'],
+  ignorePatterns: ['dist', '!.storybook', '!.eslintrc.js'],
   settings: {
     'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
   },

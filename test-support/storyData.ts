@@ -1,0 +1,54 @@
+// Sample values for stories.
+import { COUNTRIES } from '../src/domain/catalogue';
+import type { Conversation, Message } from '../src/domain/chat';
+import type { Stamp } from '../src/domain/stamp';
+import { deriveStatuses } from '../src/domain/status';
+
+const time = '2025-01-01T12:00:00.000Z';
+
+export const nothing = () => {};
+
+export const NO_STATUSES = deriveStatuses([], []);
+export const SOME_STATUSES = deriveStatuses(
+  ['FR', 'JP', 'PE', 'AL', 'AU'],
+  ['CA', 'AR', 'KE'],
+);
+export const ALL_VISITED = deriveStatuses(
+  COUNTRIES.map(country => country.iso2),
+  [],
+);
+
+export const STAMPS: Stamp[] = [
+  { visitDate: '2024-01-02', note: 'New Year in Lyon' },
+  { visitDate: '2023-05-14', note: null },
+].map(fields => ({
+  ...fields,
+  id: fields.visitDate,
+  countryIso2: 'FR',
+  createdAt: time,
+  updatedAt: time,
+}));
+
+export const CONVERSATION: Conversation = {
+  id: 'chat',
+  countryIso2: 'PE',
+  title: 'Best time to visit Peru?',
+  createdAt: time,
+  updatedAt: time,
+};
+
+export const QUESTION: Message = {
+  id: 'question',
+  conversationId: CONVERSATION.id,
+  role: 'user',
+  text: CONVERSATION.title,
+  status: 'sent',
+  createdAt: time,
+};
+
+export const REPLY: Message = {
+  ...QUESTION,
+  id: 'reply',
+  role: 'assistant',
+  text: 'This is a sample reply.',
+};
