@@ -73,6 +73,12 @@ test('a failed wish or setting is reported and not shown', async () => {
   await press('Dark');
   expect(screen.getByText(FAILED)).toBeOnTheScreen();
   expect(button('Dark')).not.toBeSelected();
+
+  // A commit that failed leaves nothing open behind it.
+  disk.failing = null;
+  await press('Dark');
+  expect(button('Dark')).toBeSelected();
+  expect(count('wishes')).toBe(0);
 });
 
 test('stamps that cannot be read offer Retry', async () => {
