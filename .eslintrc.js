@@ -44,6 +44,7 @@ const wholeLibraries = [
   'date-fns/locale',
 ].map(name => ({
   name,
+  allowTypeImports: true,
   message: 'Metro bundles the whole package: import the one module.',
 }));
 
@@ -57,15 +58,22 @@ module.exports = {
   },
   rules: {
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
-    'no-restricted-imports': ['error', { paths: wholeLibraries }],
+
     'react/react-in-jsx-scope': 'off',
-    'no-void': ['error', { allowAsStatement: true }],
+    'no-void': 'off',
   },
   overrides: [
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
-      rules: { '@typescript-eslint/no-explicit-any': 'error' },
+      plugins: ['@typescript-eslint'],
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          { paths: wholeLibraries },
+        ],
+      },
     },
     {
       files: ['src/**/*.tsx'],
@@ -79,7 +87,6 @@ module.exports = {
         'no-restricted-imports': [
           'error',
           {
-            paths: wholeLibraries,
             patterns: ['**/store/*', '**/api/*', '@react-navigation/*'],
           },
         ],

@@ -48,9 +48,9 @@ export function journalFile(journal: SampleJournal) {
 }
 
 /** Puts a file where the browser build keeps its database, or with none reads the one there. */
-export async function storedFile(page: Page, file?: Buffer) {
+export async function storedFile(page: Page, file?: Buffer, site = '') {
   // A page of the same origin that does not start the app.
-  await page.goto('/icon.svg');
+  await page.goto(`${site}/icon.svg`);
   const base64 = await page.evaluate(
     given =>
       new Promise<string>(resolve => {

@@ -1,5 +1,4 @@
-import { AppRegistry } from 'react-native';
-import App from '../App';
+// The worker starts first, so that SQLite loads while the app's code does.
+import '../src/db/browser/sqliteWorker.web';
 
-AppRegistry.registerComponent('app', () => App);
-AppRegistry.runApplication('app', { rootTag: document.getElementById('root') });
+void import('./runApp');

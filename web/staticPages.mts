@@ -12,16 +12,16 @@ export function staticPages(): Plugin {
     name: 'static-pages',
     apply: 'build',
     enforce: 'post',
-    // Fetched with the page, the later screens open even if the network has gone by then.
+    // Fetched with the page, the code compiles off the main thread, and the later
+    // screens open even if the network has gone by then.
     transformIndexHtml: (_html, { bundle = {} }) =>
       Object.values(bundle)
-        .filter(file => file.type === 'chunk' && file.isDynamicEntry)
+        .filter(file => file.type === 'chunk' && !file.isEntry)
         .map(chunk => ({
           tag: 'link',
           attrs: {
             rel: 'modulepreload',
             href: `/${chunk.fileName}`,
-            fetchpriority: 'low',
           },
           injectTo: 'head',
         })),

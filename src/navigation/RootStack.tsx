@@ -16,13 +16,14 @@ import { useScheme } from '../theme/ThemeProvider';
 import type { ScreenProps, StackRoutes } from '../types/routes';
 import { laterScreen } from './laterScreen';
 import { linking } from './linking';
-import { ScreenFrame } from './ScreenFrame';
+import { pagePresentation, ScreenFrame } from './ScreenFrame';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const pageOptions: NativeStackNavigationOptions = {
   headerShown: false,
+  presentation: pagePresentation,
   animation: 'slide_from_right',
   animationDuration: motion.enter,
 };

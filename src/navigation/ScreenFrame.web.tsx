@@ -1,17 +1,34 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { CSSProperties, ReactElement } from 'react';
 
-const fill = {
+/** Otherwise the stack gives a covered screen `display: none`, which loses its scroll position. */
+export const pagePresentation: NativeStackNavigationOptions['presentation'] =
+  'transparentModal';
+
+const SHEETS = ['StampSheet', 'RandomPicker'];
+
+const shown: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
   flex: 1,
   minHeight: 0,
-} as const;
+};
+const hidden: CSSProperties = { ...shown, contentVisibility: 'hidden' };
 
-/** Keeps the keyboard's focus out of a screen that shows behind a sheet. */
+/** Keeps a covered screen laid out, but out of the keyboard's reach and the browser's work. */
 export function ScreenFrame({ children }: { children: ReactElement }) {
+  const { key } = useRoute();
+  const cover = useNavigationState(({ routes, index }) => {
+    if (routes[index].key === key) {
+      return 'none';
+    }
+    return routes[index - 1]?.key === key && SHEETS.includes(routes[index].name)
+      ? 'sheet'
+      : 'page';
+  });
   return (
-    <div inert={!useIsFocused()} style={fill}>
+    <div inert={cover === 'sheet'} style={cover === 'page' ? hidden : shown}>
       {children}
     </div>
   );

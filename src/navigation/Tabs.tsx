@@ -7,6 +7,7 @@ import { MapTab } from '../features/map';
 import { useLifecycle } from '../store/lifecycle';
 import type { TabRoutes } from '../types/routes';
 import { laterScreen } from './laterScreen';
+import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -20,7 +21,9 @@ function FreshAfterErase({ children }: { children: ReactNode }) {
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 const renderScreen = (props: { children: ReactNode }) => (
-  <FreshAfterErase>{props.children}</FreshAfterErase>
+  <ScreenFrame>
+    <FreshAfterErase>{props.children}</FreshAfterErase>
+  </ScreenFrame>
 );
 
 export function Tabs() {

@@ -21,6 +21,7 @@ export const Transcript = memo(
     if (messages.length === 0) {
       return (
         <ScrollView
+          testID="empty-chat"
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

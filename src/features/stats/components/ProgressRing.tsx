@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../../components/ui/Text';
 import { formatPercent } from '../../../domain/progress';
@@ -25,11 +26,14 @@ export function ProgressRing({
   caption: string;
 }) {
   const palette = usePalette();
-  // The ring grows with the text in it, as far as a small phone has room.
-  const side =
-    SIZE * Math.min(Math.max(useWindowDimensions().fontScale, 1), 1.85);
+  // The ring widens with the text in it, and stays round.
+  const [width, setWidth] = useState(SIZE);
   return (
-    <View accessible style={[styles.ring, { width: side, height: side }]}>
+    <View
+      accessible
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[styles.ring, { height: width }]}
+    >
       <Svg viewBox={`0 0 ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
         <Circle {...circle} stroke={palette.divider} />
         {percent > 0 && (
@@ -53,5 +57,10 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    minWidth: SIZE,
+    paddingHorizontal: STROKE + 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
