@@ -7,8 +7,12 @@ import type { Statuses } from '../../../domain/status';
 import { usePalette } from '../../../theme/ThemeProvider';
 import { OnMap } from './OnMap';
 
-const SIZE = sheetSize(BACKDROP);
-const SCALE = BACKDROP.zoom / GRID;
+const PIXELS_TO_A_POINT = 2;
+const PIXELS = sheetSize({
+  ...BACKDROP,
+  zoom: BACKDROP.zoom * PIXELS_TO_A_POINT,
+});
+const SCALE = (BACKDROP.zoom * PIXELS_TO_A_POINT) / GRID;
 
 /**
  * A canvas, which like an Svg on a phone is a bitmap of fixed size. A browser would
@@ -23,7 +27,7 @@ export const Backdrop = memo(({ statuses }: { statuses: Statuses }) => {
     const timer = setTimeout(() => {
       const pen = canvas.current!.getContext('2d')!;
       pen.resetTransform();
-      pen.clearRect(0, 0, SIZE.width, SIZE.height);
+      pen.clearRect(0, 0, PIXELS.width, PIXELS.height);
       pen.scale(SCALE, SCALE);
       pen.translate(-BACKDROP.box[0] * GRID, -BACKDROP.box[1] * GRID);
       for (const land of LANDS) {
@@ -31,7 +35,7 @@ export const Backdrop = memo(({ statuses }: { statuses: Statuses }) => {
         pen.fill(new Path2D(land.d));
       }
       pen.strokeStyle = palette.mapBorder;
-      pen.lineWidth = 0.6 / SCALE;
+      pen.lineWidth = 1 / SCALE;
       pen.stroke(new Path2D(COARSE_BORDERS));
     }, 150);
     return () => clearTimeout(timer);
@@ -39,7 +43,7 @@ export const Backdrop = memo(({ statuses }: { statuses: Statuses }) => {
 
   return (
     <OnMap sheet={BACKDROP}>
-      <canvas ref={canvas} {...SIZE} />
+      <canvas ref={canvas} {...PIXELS} style={sheetSize(BACKDROP)} />
     </OnMap>
   );
 });
