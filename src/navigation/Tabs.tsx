@@ -2,28 +2,26 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { Fragment, type ReactNode } from 'react';
+import { createElement, type ReactNode } from 'react';
 import { MapTab } from '../features/map';
-import { useLifecycle } from '../store/lifecycle';
 import type { TabRoutes } from '../types/routes';
 import { laterScreen } from './laterScreen';
-import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
+import { TabFrame } from './TabFrame';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-/** An erase also drops what tabs hold for themselves: a search, a draft, the map's view. */
-function FreshAfterErase({ children }: { children: ReactNode }) {
-  return (
-    <Fragment key={useLifecycle(state => state.erasures)}>{children}</Fragment>
-  );
-}
+// Not `getComponent`, which the navigator would call at launch for tabs that are not lazy.
+const later = (name: `${Exclude<keyof TabRoutes, 'Map'>}Tab`) => () =>
+  createElement(laterScreen(name));
+const LaterCountriesTab = later('CountriesTab');
+const LaterAssistantTab = later('AssistantTab');
+const LaterStatsTab = later('StatsTab');
+const LaterProfileTab = later('ProfileTab');
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 const renderScreen = (props: { children: ReactNode }) => (
-  <ScreenFrame>
-    <FreshAfterErase>{props.children}</FreshAfterErase>
-  </ScreenFrame>
+  <TabFrame>{props.children}</TabFrame>
 );
 
 export function Tabs() {
@@ -31,22 +29,13 @@ export function Tabs() {
     <Tab.Navigator
       tabBar={renderTabBar}
       screenLayout={renderScreen}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
     >
       <Tab.Screen name="Map" component={MapTab} />
-      <Tab.Screen
-        name="Countries"
-        getComponent={() => laterScreen('CountriesTab')}
-      />
-      <Tab.Screen
-        name="Assistant"
-        getComponent={() => laterScreen('AssistantTab')}
-      />
-      <Tab.Screen name="Stats" getComponent={() => laterScreen('StatsTab')} />
-      <Tab.Screen
-        name="Profile"
-        getComponent={() => laterScreen('ProfileTab')}
-      />
+      <Tab.Screen name="Countries" component={LaterCountriesTab} />
+      <Tab.Screen name="Assistant" component={LaterAssistantTab} />
+      <Tab.Screen name="Stats" component={LaterStatsTab} />
+      <Tab.Screen name="Profile" component={LaterProfileTab} />
     </Tab.Navigator>
   );
 }

@@ -19,6 +19,7 @@ export function CardList<Item>(
     <FlashList
       ItemSeparatorComponent={Gap}
       contentContainerStyle={styles.content}
+      drawDistance={120}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED}
       {...props}

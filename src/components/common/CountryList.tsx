@@ -18,22 +18,24 @@ import { Flag } from './Flag';
 
 interface RowProps {
   country: Country;
+  name: string;
   status: CountryStatus;
+  statusLabel: string;
   onChoose: (iso2: string) => void;
 }
 
-const CountryRow = memo(({ country, status, onChoose }: RowProps) => {
-  const { t } = useTranslation();
-  return (
+// Its words come from the list, since a translation hook in every row is slow to mount.
+const CountryRow = memo(
+  ({ country, name, status, statusLabel, onChoose }: RowProps) => (
     <Row
       testID={`country-${country.iso2}`}
-      title={nameIn(country, useLanguage())}
+      title={name}
       leading={<Flag country={country} />}
-      trailing={<Badge tone={status} label={t(`status.${status}`)} />}
+      trailing={<Badge tone={status} label={statusLabel} />}
       onPress={() => onChoose(country.iso2)}
     />
-  );
-});
+  ),
+);
 
 interface Props {
   countries: readonly Country[];
@@ -52,17 +54,20 @@ export function CountryList({
   onClearFilters,
 }: Props) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const list = useRef<FlashListRef<Country>>(null);
   useEffect(() => list.current?.scrollToTop(), [filters]);
   const renderItem = useCallback(
     ({ item }: { item: Country }) => (
       <CountryRow
         country={item}
+        name={nameIn(item, language)}
         status={statusOf(statuses, item.iso2)}
+        statusLabel={t(`status.${statusOf(statuses, item.iso2)}`)}
         onChoose={onChoose}
       />
     ),
-    [statuses, onChoose],
+    [statuses, language, t, onChoose],
   );
   return (
     <CardList

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { NO_FILTERS } from '../../../domain/search';
-import { useJournal } from '../../../store/journal';
+import { useJournalSoon } from '../../../hooks/useJournalSoon';
 import { CountriesTabView } from './CountriesTab.view';
 
 export function CountriesTab() {
   const navigation = useNavigation();
-  const statuses = useJournal(state => state.statuses);
+  const statuses = useJournalSoon('statuses');
   const [filters, setFilters] = useState(NO_FILTERS);
   const openCountry = useCallback(
     (iso2: string) => {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportFailure, showToast } from '../../../components/common/toast';
-import { useJournal } from '../../../store/journal';
+import { useJournalSoon } from '../../../hooks/useJournalSoon';
 import { eraseAllData } from '../../../store/lifecycle';
 import { updateSettings, useSettings } from '../../../store/settings';
 import { EraseDialogs } from '../components/EraseDialogs';
@@ -11,8 +11,8 @@ import { ProfileTabView } from './ProfileTab.view';
 export function ProfileTab() {
   const navigation = useNavigation();
   const { i18n } = useTranslation();
-  const recent = useJournal(state => state.recent);
-  const visits = useJournal(state => state.visits);
+  const recent = useJournalSoon('recent');
+  const visits = useJournalSoon('visits');
   const settings = useSettings();
   const [erasing, setErasing] = useState(false);
 

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useJournal } from '../../../store/journal';
+import { useJournalSoon } from '../../../hooks/useJournalSoon';
 import { StatsTabView } from './StatsTab.view';
 
 export function StatsTab() {
   const navigation = useNavigation();
-  const statuses = useJournal(state => state.statuses);
-  const stampCount = useJournal(state =>
-    state.visits.reduce((sum, visit) => sum + visit.stampCount, 0),
+  const statuses = useJournalSoon('statuses');
+  const stampCount = useJournalSoon('visits').reduce(
+    (sum, visit) => sum + visit.stampCount,
+    0,
   );
   return (
     <StatsTabView
