@@ -15,10 +15,12 @@ export function useLook(): Scheme {
   const scheme = theme === 'system' ? systemScheme : theme;
   const shownLanguage = language === 'system' ? systemLanguage : language;
 
-  useLayoutEffect(
-    () => void i18n.changeLanguage(shownLanguage),
-    [shownLanguage],
-  );
+  useLayoutEffect(() => {
+    // Even a change to the same language would redraw every text.
+    if (i18n.language !== shownLanguage) {
+      void i18n.changeLanguage(shownLanguage);
+    }
+  }, [shownLanguage]);
   useSystemChrome(theme, scheme);
   return scheme;
 }

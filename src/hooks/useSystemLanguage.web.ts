@@ -6,9 +6,13 @@ function subscribe(onChange: () => void) {
   return () => window.removeEventListener('languagechange', onChange);
 }
 
-// Not react-native-localize, which gives a tag with no region another language's.
+const LANGUAGE_TAG = /^([a-z]+)(?:-([A-Z][a-z]{3}))?(?:-([A-Z]{2}))?/;
+
+// Not react-native-localize, which gives a tag with no region another language's,
+// nor Intl.Locale, which throws on tags that browsers do report.
 function readLanguage() {
-  const { language, script, region } = new Intl.Locale(navigator.language);
+  const [, language, script, region] =
+    LANGUAGE_TAG.exec(navigator.language) ?? [];
   return languageOfLocale({
     languageCode: language,
     scriptCode: script,

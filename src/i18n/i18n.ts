@@ -21,16 +21,19 @@ declare module 'i18next' {
   }
 }
 
-function textsInColumn(column: number) {
+function mapValues<From, To>(
+  record: Record<string, From>,
+  convert: (value: From) => To,
+) {
   return Object.fromEntries(
-    Object.entries<Phrases>(strings).flatMap(([area, phrases]) =>
-      Object.entries(phrases).map(([key, phrase]) => [
-        `${area}.${key}`,
-        phrase[column],
-      ]),
-    ),
+    Object.entries(record).map(([key, value]) => [key, convert(value)]),
   );
 }
+
+const textsInColumn = (column: number) =>
+  mapValues(strings, (phrases: Phrases) =>
+    mapValues(phrases, phrase => phrase[column]),
+  );
 
 export const i18n = createInstance();
 
