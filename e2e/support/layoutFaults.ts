@@ -23,7 +23,8 @@ export function doubleText() {
 /** Text that is cut off or spills out of its box, and controls too small for a thumb. */
 export function findLayoutFaults() {
   const inUse = element =>
-    element.checkVisibility() && !element.closest('[inert]');
+    element.checkVisibility({ visibilityProperty: true }) &&
+    !element.closest('[inert]');
   const name = element =>
     (element.ariaLabel ?? element.textContent).slice(0, 40);
   const faults = [];

@@ -14,9 +14,9 @@ const shown: CSSProperties = {
   flex: 1,
   minHeight: 0,
 };
-const hidden: CSSProperties = { ...shown, contentVisibility: 'hidden' };
+const hidden: CSSProperties = { ...shown, visibility: 'hidden' };
 
-/** Keeps a covered screen laid out, but out of the keyboard's reach and the browser's work. */
+/** Keeps a covered screen laid out, but out of sight and out of the keyboard's reach. */
 export function ScreenFrame({ children }: { children: ReactElement }) {
   const { key } = useRoute();
   const cover = useNavigationState(({ routes, index }) => {

@@ -51,7 +51,10 @@ export function SearchField({ query, onChange }: Props) {
           label={t('countries.clearSearch')}
           icon={X}
           color="textSecondary"
-          onPress={() => onChange('')}
+          onPress={() => {
+            onChange('');
+            input.current?.focus();
+          }}
           style={styles.clear}
         />
       )}
