@@ -39,7 +39,7 @@ function ThemedPage() {
 export default function App() {
   const starting = useLifecycle(state => state.phase === 'starting');
   useEffect(() => {
-    // Android can mount the app again in a process that has started already.
+    // The browser starts it earlier, and Android can mount the app twice in one process.
     if (starting) {
       void startApp();
     }

@@ -214,6 +214,17 @@ test('a question that cannot be stored is not sent, and stays in the field', asy
   expect(questions()).toEqual(['Hello']);
 });
 
+test('what is typed during a slow write is kept', async () => {
+  let release;
+  disk.holdCommit = new Promise(resolve => (release = resolve));
+  await ask('Hello');
+  await type('Message', 'And another thing');
+  release();
+  await wait();
+  await press('Send');
+  expect(questions().sort()).toEqual(['And another thing', 'Hello']);
+});
+
 test('a message over 4,000 code points is blocked with a counter', async () => {
   await type('Message', '旅'.repeat(4001));
   expect(screen.getByText('4001 / 4000')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
-// The worker starts first, so that SQLite loads while the app's code does.
-import '../src/db/browser/sqliteWorker.web';
+import { startApp } from '../src/store/lifecycle';
 
+// First, so that the database opens while the screens' code is still loading.
+void startApp();
 void import('./runApp');

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { Conversation, Message, Topic } from '../domain/chat';
 
 export interface ChatState {
-  /** Chats are read when the Assistant is first opened, not at launch. */
+  /** Chats are read when the Assistant is built, not at launch. */
   loaded: boolean;
   conversations: Conversation[];
   sends: number[];

@@ -1,22 +1,24 @@
 // Which chat is open, and the list of them. Asking is in askAssistant.
 import uuid from 'react-native-uuid';
-import type { Conversation } from '../domain/chat';
+import type { Conversation, Message } from '../domain/chat';
 import { sendsInWindow } from '../domain/rateLimit';
 import { useChats, type ChatState } from './chatState';
 import { commit, repository } from './database';
 
+function showChat(
+  openId: string,
+  countryIso2: string | null,
+  messages: Message[],
+) {
+  useChats.setState({ openId, countryIso2, messages, topic: null });
+}
+
 export function startNewChat(countryIso2: string | null = null) {
-  useChats.setState({
-    openId: uuid.v4(),
-    messages: [],
-    countryIso2,
-    topic: null,
-  });
+  showChat(uuid.v4(), countryIso2, []);
 }
 
 export async function openChat({ id, countryIso2 }: Conversation) {
-  const messages = await repository.readMessages(id);
-  useChats.setState({ openId: id, messages, countryIso2, topic: null });
+  showChat(id, countryIso2, await repository.readMessages(id));
 }
 
 export async function reloadChats() {
@@ -37,9 +39,10 @@ export async function reloadChats() {
 /** Goes on with the latest chat, unless one has been started already. */
 export async function loadChats() {
   await reloadChats();
-  const { openId, conversations } = useChats.getState();
-  if (!openId) {
-    await (conversations.length ? openChat(conversations[0]) : startNewChat());
+  const [latest] = useChats.getState().conversations;
+  const messages = latest ? await repository.readMessages(latest.id) : [];
+  if (!useChats.getState().openId) {
+    showChat(latest?.id ?? uuid.v4(), latest?.countryIso2 ?? null, messages);
   }
   useChats.setState({ loaded: true });
 }

@@ -3,7 +3,7 @@ import { Platform, type TextStyle } from 'react-native';
 export const space = { xs: 4, s: 8, row: 10, m: 16, sheet: 20, l: 24, xl: 32 };
 export const radius = { badge: 6, card: 12, sheet: 20, pill: 999 };
 export const size = { target: 48, button: 52, header: 52, bar: 6 };
-export const motion = { press: 90, enter: 250, exit: 160, toast: 2500 };
+export const motion = { enter: 250, exit: 160, toast: 2500 };
 
 /** Only for what floats; cards have a border instead. */
 export const floatingShadow = '0 2px 8px rgba(0, 0, 0, 0.08)';

@@ -96,7 +96,7 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: space.m,
     paddingVertical: space.s,
     borderWidth: 1,
-    borderColor: palette.divider,
+    borderColor: palette.inputBorder,
     borderRadius: radius.card,
     backgroundColor: palette.card,
     boxShadow: floatingShadow,

@@ -23,10 +23,13 @@ export function Composer({ editable, canSend, onSend }: Props) {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const [text, setText] = useState('');
+  const latest = useRef(text);
+  latest.current = text;
   const length = countCodePoints(tidy(text));
 
   async function send() {
-    if (canSend && (await onSend(text))) {
+    // What is typed while a slow write runs must not be cleared with what was sent.
+    if (canSend && (await onSend(text)) && latest.current === text) {
       input.current?.clear();
       setText('');
     }
