@@ -7,8 +7,6 @@ const untranspiled = [
   '@shopify',
   'lucide-react-native',
   'standard-navigation',
-  'd3-.*',
-  'internmap',
 ];
 
 module.exports = {

@@ -12,7 +12,7 @@ import { useLifecycle } from '../src/store/lifecycle';
 import { device } from './device';
 import { forgetOpenFiles } from './nativeSqlite';
 
-export const TODAY = '2026-03-15';
+const TODAY = '2026-03-15';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(`${TODAY}T12:00:00Z`) });

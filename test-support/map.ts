@@ -38,7 +38,7 @@ export function touchMap(first, ...moves) {
 }
 
 /** Lets the map's timers and animations run, on real or fake timers. */
-export const letMapRun = milliseconds =>
+const letMapRun = milliseconds =>
   act(() =>
     'clock' in setTimeout
       ? jest.advanceTimersByTimeAsync(milliseconds)

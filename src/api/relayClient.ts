@@ -2,7 +2,7 @@ import { MESSAGE_LIMIT } from '../domain/chat';
 import { shorten, tidy } from '../domain/text';
 import { ASSISTANT_PATH, type AssistantRequest, type Reply } from './contract';
 
-export const REPLY_TIMEOUT_MS = 30_000;
+const REPLY_TIMEOUT_MS = 30_000;
 
 export interface AssistantClient {
   /** Rejects on a timeout, a refusal or a network failure. */

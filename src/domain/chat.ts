@@ -15,7 +15,7 @@ export type Role = (typeof ROLES)[number];
 
 /** In code points. */
 export const MESSAGE_LIMIT = 4000;
-export const TITLE_LIMIT = 60;
+const TITLE_LIMIT = 60;
 /** How many messages go with a question, the question included. */
 export const HISTORY_LIMIT = 10;
 

@@ -81,7 +81,7 @@ export interface Drawing {
   borders: string;
 }
 
-export const COARSE_DRAWING: Drawing = {
+const COARSE_DRAWING: Drawing = {
   shapes: LANDS.map(land => ({ land, d: land.d })),
   borders: COARSE_BORDERS,
 };
