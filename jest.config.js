@@ -7,6 +7,7 @@ const untranspiled = [
   '@shopify',
   'lucide-react-native',
   'standard-navigation',
+  'd3-dsv',
 ];
 
 module.exports = {

@@ -16,6 +16,7 @@ import { useScheme } from '../theme/ThemeProvider';
 import type { ScreenProps, StackRoutes } from '../types/routes';
 import { laterScreen } from './laterScreen';
 import { linking } from './linking';
+import { shareState } from './navigatorState';
 import { pagePresentation, ScreenFrame } from './ScreenFrame';
 import { Tabs } from './Tabs';
 
@@ -65,7 +66,11 @@ export function RootStack() {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={pageOptions} screenLayout={renderScreen}>
+      <Stack.Navigator
+        screenOptions={pageOptions}
+        layout={shareState}
+        screenLayout={renderScreen}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
         <Stack.Screen

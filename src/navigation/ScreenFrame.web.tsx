@@ -1,6 +1,6 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { CSSProperties, ReactElement } from 'react';
+import { usePlace } from './navigatorState';
 
 /** Otherwise the stack gives a covered screen `display: none`, which loses its scroll position. */
 export const pagePresentation: NativeStackNavigationOptions['presentation'] =
@@ -18,17 +18,13 @@ const hidden: CSSProperties = { ...shown, visibility: 'hidden' };
 
 /** Keeps a covered screen laid out, but out of sight and out of the keyboard's reach. */
 export function ScreenFrame({ children }: { children: ReactElement }) {
-  const { key } = useRoute();
-  const cover = useNavigationState(({ routes, index }) => {
-    if (routes[index].key === key) {
-      return 'none';
-    }
-    return routes[index - 1]?.key === key && SHEETS.includes(routes[index].name)
-      ? 'sheet'
-      : 'page';
-  });
+  const { place, frontPlace, frontName } = usePlace();
+  const behindSheet = place === frontPlace - 1 && SHEETS.includes(frontName);
   return (
-    <div inert={cover === 'sheet'} style={cover === 'page' ? hidden : shown}>
+    <div
+      inert={behindSheet}
+      style={behindSheet || place === frontPlace ? shown : hidden}
+    >
       {children}
     </div>
   );

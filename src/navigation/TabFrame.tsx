@@ -1,4 +1,3 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
 import {
   Fragment,
   startTransition,
@@ -7,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useLifecycle } from '../store/lifecycle';
+import { usePlace } from './navigatorState';
 import { ScreenFrame } from './ScreenFrame';
 
 /** The map has the first second to itself; then one more tab is built at each step. */
@@ -15,11 +15,8 @@ const STEP_MS = 400;
 
 /** Builds a tab when it is opened or, before that, in the background. */
 export function TabFrame({ children }: { children: ReactNode }) {
-  const { key } = useRoute();
-  const place = useNavigationState(state =>
-    state.routes.findIndex(route => route.key === key),
-  );
-  const selected = useNavigationState(state => state.index === place);
+  const { place, frontPlace } = usePlace();
+  const selected = place === frontPlace;
   const [built, setBuilt] = useState(selected);
   const erasures = useLifecycle(state => state.erasures);
   if (selected && !built) {

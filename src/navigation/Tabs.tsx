@@ -6,6 +6,7 @@ import { createElement, type ReactNode } from 'react';
 import { MapTab } from '../features/map';
 import type { TabRoutes } from '../types/routes';
 import { laterScreen } from './laterScreen';
+import { shareState } from './navigatorState';
 import { TabBar } from './TabBar';
 import { TabFrame } from './TabFrame';
 
@@ -28,6 +29,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      layout={shareState}
       screenLayout={renderScreen}
       screenOptions={{ headerShown: false, lazy: false }}
     >
