@@ -12,8 +12,6 @@ export default defineConfig({
   build: {
     outDir: path.join(projectRoot, 'dist/web'),
     emptyOutDir: true,
-    // staticPages preloads instead. Vite's way puts code above the compile hint, which must come first.
-    modulePreload: false,
     chunkSizeWarningLimit: 2000,
   },
 });
