@@ -9,6 +9,7 @@ import {
   shown,
   test,
 } from './support/app';
+import { fingersOn } from './support/touch';
 import { fillOf } from './support/map';
 
 const rgb = hex =>
@@ -79,6 +80,19 @@ test('System follows the browser live', async ({ page }) => {
   await expect(page.locator('html')).toHaveAttribute('lang', 'zh-Hant');
 });
 
+test('a double tap on the edge of Continue leaves the second question waiting', async ({
+  page,
+}) => {
+  await openWith(page, TRAVELLER, '/profile');
+  await button(page, 'Erase all data').tap();
+  const { x, y, width, height } = await button(page, 'Continue').boundingBox();
+  const fingers = await fingersOn(page);
+  await fingers.doubleTap({ x: x + width / 2, y: y + height - 4 }, 120);
+  await page.waitForTimeout(500);
+  await expect(button(page, 'Erase everything')).toBeVisible();
+  await expect(page.getByTestId('recent-stamp')).toHaveCount(10);
+});
+
 test('check 12: erasing asks twice, and leaves the first run and no trace', async ({
   page,
 }) => {
@@ -92,6 +106,7 @@ test('check 12: erasing asks twice, and leaves the first run and no trace', asyn
   await expect(page.getByTestId('recent-stamp')).toHaveCount(10);
 
   for (const name of ['Erase all data', 'Continue', 'Erase everything']) {
+    await page.waitForTimeout(450);
     await button(page, name).tap();
   }
   await expect(

@@ -80,6 +80,24 @@ export async function fingersOn(page: Page) {
       await fingers.move(astride(at, toSpan), steps);
       await fingers.up();
     },
+    /** The touches carry their own times, as a phone's do, so that a busy page cannot stretch the gap. */
+    async doubleTap(at: Spot, gap: number) {
+      const start = Date.now() / 1000;
+      const touch = (type: 'touchStart' | 'touchEnd', after: number) =>
+        delay(after).then(() =>
+          session.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints: type === 'touchStart' ? [at] : [],
+            timestamp: start + after / 1000,
+          }),
+        );
+      await Promise.all([
+        touch('touchStart', 0),
+        touch('touchEnd', 40),
+        touch('touchStart', 40 + gap),
+        touch('touchEnd', 80 + gap),
+      ]);
+    },
     /** All sent at once, so that a busy machine cannot stretch the gap between them. */
     async tap(at: Spot, times = 1) {
       const taps = Array.from({ length: times }, () => [

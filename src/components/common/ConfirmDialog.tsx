@@ -4,6 +4,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { floatingShadow, radius, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
 import { Button } from '../ui/Button';
+import { isSecondTap } from '../ui/doubleTap';
 import { Text } from '../ui/Text';
 import { DialogLayer } from './layers';
 
@@ -45,7 +46,7 @@ export function ConfirmDialog(props: Confirmation) {
             <Button
               kind="danger"
               label={props.confirmLabel}
-              onPress={props.onConfirm}
+              onPress={event => isSecondTap(event) || props.onConfirm()}
             />
           </View>
         </ScrollView>
