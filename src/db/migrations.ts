@@ -49,6 +49,14 @@ export const MIGRATIONS: string[][] = [
     )`,
     'INSERT INTO settings DEFAULT VALUES',
   ],
+  ["ALTER TABLE stamps ADD COLUMN precision TEXT NOT NULL DEFAULT 'day'"],
+  [
+    'ALTER TABLE messages ADD COLUMN countryIso2 TEXT',
+    'ALTER TABLE messages ADD COLUMN topic TEXT',
+    `UPDATE messages SET countryIso2 =
+      (SELECT countryIso2 FROM conversations WHERE id = conversationId)
+     WHERE role = 'user'`,
+  ],
 ];
 
 async function readPragma(driver: SqlDriver, pragma: string) {

@@ -1,7 +1,7 @@
 // Stamps and wishes. The state is only ever what was read back from the database.
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import type { Overview } from '../db/repository';
+import type { Overview } from '../db/sqlite/journalTables';
 import { checkStamp, type Stamp, type StampFields } from '../domain/stamp';
 import { deriveStatuses, statusOf, type Statuses } from '../domain/status';
 import { tidy } from '../domain/text';

@@ -1,6 +1,4 @@
-// The contract that both repositories keep.
 import { DEFAULT_SETTINGS } from '../../domain/settings';
-import { createMemoryRepository } from '../memoryRepository';
 import { openDriver } from '../openDriver';
 import { openSqliteRepository } from '../sqlite/openSqliteRepository';
 
@@ -34,16 +32,14 @@ const message = (id, conversationId, more = {}) => ({
 const ids = rows => rows.map(row => row.id);
 const EMPTY = { visits: [], wishes: [], recent: [], lastSavedDate: null };
 
-describe.each(['SQLite', 'memory'])('the %s repository', kind => {
+describe('the repository', () => {
   let driver;
   let repository;
   beforeEach(async () => {
-    driver = kind === 'SQLite' ? await openDriver() : undefined;
-    repository = driver
-      ? await openSqliteRepository(driver)
-      : createMemoryRepository();
+    driver = await openDriver();
+    repository = await openSqliteRepository(driver);
   });
-  afterEach(() => driver?.close());
+  afterEach(() => driver.close());
 
   test('starts empty', async () => {
     expect(await repository.readOverview()).toEqual(EMPTY);

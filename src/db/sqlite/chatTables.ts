@@ -1,6 +1,25 @@
 import type { Conversation, Message } from '../../domain/chat';
 import type { SqlDriver, Statement } from '../driver';
-import type { Repository } from '../repository';
+
+export interface ChatTables {
+  /** The most recently used first. */
+  readConversations(): Promise<Conversation[]>;
+  /** The oldest first. */
+  readMessages(conversationId: string): Promise<Message[]>;
+  /** Puts the question last in its conversation, and stores the send times with it. */
+  saveQuestion(
+    conversation: Conversation,
+    question: Message,
+    sends: number[],
+  ): Promise<void>;
+  /** Marks the question sent and adds the reply, unless the question is gone. */
+  saveReply(questionId: string, reply: Message): Promise<void>;
+  markFailed(questionId: string): Promise<void>;
+  deleteConversation(id: string): Promise<void>;
+  /** The times behind the hourly limit, oldest first. */
+  readSends(): Promise<number[]>;
+  saveSends(sends: number[]): Promise<void>;
+}
 
 const CONVERSATION_COLUMNS = 'id, countryIso2, title, createdAt, updatedAt';
 const MESSAGE_COLUMNS = 'id, conversationId, role, text, status, createdAt';
@@ -27,7 +46,7 @@ const replaceSends = (sends: number[]): Statement[] => [
   ]),
 ];
 
-export function chatTables({ query, transact }: SqlDriver) {
+export function chatTables({ query, transact }: SqlDriver): ChatTables {
   return {
     readConversations: () =>
       query(
@@ -86,5 +105,5 @@ export function chatTables({ query, transact }: SqlDriver) {
     },
 
     saveSends: sends => transact(replaceSends(sends)),
-  } satisfies Partial<Repository>;
+  };
 }

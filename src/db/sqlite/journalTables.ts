@@ -1,13 +1,33 @@
 import { RECENT_LIMIT, type Stamp, type WishItem } from '../../domain/stamp';
 import type { Visit } from '../../domain/timeline';
 import type { SqlDriver } from '../driver';
-import type { Repository } from '../repository';
+
+/** All that the tabs show. Its size does not grow with the number of stamps. */
+export interface Overview {
+  /** In the order of their codes, as are the wishes. */
+  visits: Visit[];
+  wishes: WishItem[];
+  recent: Stamp[];
+  lastSavedDate: string | null;
+}
+
+/** Stamps come newest first: by visit date, then creation time, then insertion. */
+export interface JournalTables {
+  readOverview(): Promise<Overview>;
+  readStamps(iso2: string): Promise<Stamp[]>;
+  /** Adds the stamp, or edits the one with its id, and drops the country's wish. */
+  saveStamp(stamp: Stamp): Promise<void>;
+  deleteStamp(id: string): Promise<void>;
+  /** Does nothing for a visited country. */
+  addWish(wish: WishItem): Promise<void>;
+  removeWish(iso2: string): Promise<void>;
+}
 
 const STAMP_COLUMNS = 'id, countryIso2, visitDate, note, createdAt, updatedAt';
 const NEWEST_FIRST = 'ORDER BY visitDate DESC, createdAt DESC, seq DESC';
 const DELETE_WISH = 'DELETE FROM wishes WHERE countryIso2 = ?';
 
-export function journalTables({ query, transact }: SqlDriver) {
+export function journalTables({ query, transact }: SqlDriver): JournalTables {
   return {
     async readOverview() {
       const [visits, wishes, recent, lastSaved] = await Promise.all([
@@ -62,5 +82,5 @@ export function journalTables({ query, transact }: SqlDriver) {
       ]),
 
     removeWish: iso2 => transact([[DELETE_WISH, [iso2]]]),
-  } satisfies Partial<Repository>;
+  };
 }

@@ -1,10 +1,14 @@
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
 import type { SqlDriver, Statement } from '../driver';
-import type { Repository } from '../repository';
+
+export interface SettingsTable {
+  readSettings(): Promise<Settings>;
+  updateSettings(changes: Partial<Settings>): Promise<void>;
+}
 
 const COLUMNS = Object.keys(DEFAULT_SETTINGS) as (keyof Settings)[];
 
-export function settingsTable({ query, transact }: SqlDriver) {
+export function settingsTable({ query, transact }: SqlDriver): SettingsTable {
   return {
     async readSettings() {
       const [row] = (await query(
@@ -26,5 +30,5 @@ export function settingsTable({ query, transact }: SqlDriver) {
             : [[`UPDATE settings SET ${column} = ?`, [stored]]];
         }),
       ),
-  } satisfies Partial<Repository>;
+  };
 }
