@@ -1,3 +1,4 @@
-export const SITE_PORT = 4173;
-export const RELAY_SITE_PORT = 4174;
-export const RELAY_PORT = 4175;
+// Set E2E_PORT to run beside another checkout's tests.
+export const SITE_PORT = Number(process.env.E2E_PORT ?? 4173);
+export const RELAY_SITE_PORT = SITE_PORT + 1;
+export const RELAY_PORT = SITE_PORT + 2;

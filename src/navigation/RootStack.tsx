@@ -18,6 +18,7 @@ import { laterScreen } from './laterScreen';
 import { linking } from './linking';
 import { shareState } from './navigatorState';
 import { pagePresentation, ScreenFrame } from './ScreenFrame';
+import { PAGES, SHEETS } from './stackScreens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -57,6 +58,10 @@ const renderScreen = (props: { children: ReactElement }) => (
   <ScreenFrame>{props.children}</ScreenFrame>
 );
 
+const stackScreen = (name: (typeof PAGES | typeof SHEETS)[number]) => (
+  <Stack.Screen key={name} name={name} getComponent={() => laterScreen(name)} />
+);
+
 export function RootStack() {
   const scheme = useScheme();
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
@@ -73,31 +78,9 @@ export function RootStack() {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
-        <Stack.Screen
-          name="CountryDetail"
-          getComponent={() => laterScreen('CountryDetail')}
-        />
-        <Stack.Screen
-          name="CountryChooser"
-          getComponent={() => laterScreen('CountryChooser')}
-        />
-        <Stack.Screen
-          name="ChatHistory"
-          getComponent={() => laterScreen('ChatHistory')}
-        />
-        <Stack.Screen
-          name="Credits"
-          getComponent={() => laterScreen('Credits')}
-        />
+        {PAGES.map(stackScreen)}
         <Stack.Group screenOptions={sheetOptions}>
-          <Stack.Screen
-            name="StampSheet"
-            getComponent={() => laterScreen('StampSheet')}
-          />
-          <Stack.Screen
-            name="RandomPicker"
-            getComponent={() => laterScreen('RandomPicker')}
-          />
+          {SHEETS.map(stackScreen)}
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

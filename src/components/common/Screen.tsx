@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,11 +15,13 @@ interface Props {
   actions?: ReactNode;
   /** Puts the children in a padded, scrolling column. */
   scrolls?: boolean;
+  scroller?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A header above a page, clear of the notch and the home bar. */
-export function Screen({ title, onBack, actions, scrolls, children }: Props) {
+export function Screen(props: Props) {
+  const { title, onBack, actions, scrolls, scroller, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,7 +51,11 @@ export function Screen({ title, onBack, actions, scrolls, children }: Props) {
       </View>
       <View style={[styles.body, sides, bottom]}>
         {scrolls ? (
-          <ScrollView tabIndex={0} contentContainerStyle={styles.column}>
+          <ScrollView
+            ref={scroller}
+            tabIndex={0}
+            contentContainerStyle={styles.column}
+          >
             {children}
           </ScrollView>
         ) : (
