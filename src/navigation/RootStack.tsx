@@ -8,7 +8,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { NotFound } from '../components/common/NotFound';
 import { motion } from '../theme/measures';
 import { palettes, type Scheme } from '../theme/palette';
@@ -59,7 +59,11 @@ const renderScreen = (props: { children: ReactElement }) => (
 );
 
 const stackScreen = (name: (typeof PAGES | typeof SHEETS)[number]) => (
-  <Stack.Screen key={name} name={name} getComponent={() => laterScreen(name)} />
+  <Stack.Screen
+    key={name}
+    name={name}
+    getComponent={() => laterScreen(name) as ComponentType}
+  />
 );
 
 export function RootStack() {
