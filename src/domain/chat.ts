@@ -13,9 +13,11 @@ export type Topic = (typeof TOPICS)[number];
 export const ROLES = ['user', 'assistant'] as const;
 export type Role = (typeof ROLES)[number];
 
+export const MESSAGE_STATUSES = ['sending', 'sent', 'failed'] as const;
+
 /** In code points. */
 export const MESSAGE_LIMIT = 4000;
-const TITLE_LIMIT = 60;
+export const TITLE_LIMIT = 60;
 /** How many messages go with a question, the question included. */
 export const HISTORY_LIMIT = 10;
 
@@ -32,7 +34,10 @@ export interface Message {
   conversationId: string;
   role: Role;
   text: string;
-  status: 'sending' | 'sent' | 'failed';
+  status: (typeof MESSAGE_STATUSES)[number];
+  /** What a question was asked about. Both are null on a reply. */
+  countryIso2?: string | null;
+  topic?: Topic | null;
   createdAt: string;
 }
 

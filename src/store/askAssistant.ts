@@ -60,6 +60,8 @@ async function storeOutcome(
           role: 'assistant',
           text: replyText,
           status: 'sent',
+          countryIso2: null,
+          topic: null,
           createdAt: new Date().toISOString(),
         }));
     await reloadChats();
@@ -94,6 +96,8 @@ export async function askAssistant(
     role: 'user',
     text: tidy(draft.text),
     status: 'sending',
+    countryIso2,
+    topic: chat.topic,
     createdAt: stampedAt,
   };
   const title = titleFor(question.text);

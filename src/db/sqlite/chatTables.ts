@@ -22,7 +22,8 @@ export interface ChatTables {
 }
 
 const CONVERSATION_COLUMNS = 'id, countryIso2, title, createdAt, updatedAt';
-const MESSAGE_COLUMNS = 'id, conversationId, role, text, status, createdAt';
+const MESSAGE_COLUMNS =
+  'id, conversationId, role, text, status, countryIso2, topic, createdAt';
 
 const messageValues = (m: Message) => [
   m.id,
@@ -30,6 +31,8 @@ const messageValues = (m: Message) => [
   m.role,
   m.text,
   m.status,
+  m.countryIso2 ?? null,
+  m.topic ?? null,
   m.createdAt,
 ];
 
@@ -74,7 +77,7 @@ export function chatTables({ query, transact }: SqlDriver): ChatTables {
           [id, countryIso2, title, createdAt, updatedAt],
         ],
         [
-          `INSERT OR REPLACE INTO messages (${MESSAGE_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?)`,
+          `INSERT OR REPLACE INTO messages (${MESSAGE_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
           messageValues(question),
         ],
         ...replaceSends(sends),
@@ -84,7 +87,7 @@ export function chatTables({ query, transact }: SqlDriver): ChatTables {
       transact([
         setStatus(questionId, 'sent'),
         [
-          `INSERT OR IGNORE INTO messages (${MESSAGE_COLUMNS}) SELECT ?, ?, ?, ?, ?, ?
+          `INSERT OR IGNORE INTO messages (${MESSAGE_COLUMNS}) SELECT ?, ?, ?, ?, ?, ?, ?, ?
            WHERE EXISTS (SELECT 1 FROM messages WHERE id = ?)`,
           [...messageValues(reply), questionId],
         ],

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-vite';
-import { nothing, QUESTION, REPLY } from '../../../../test-support/storyData';
+import { QUESTION, REPLY } from '../../../../test-support/chatStoryData';
+import { nothing } from '../../../../test-support/storyData';
 import { getCountry } from '../../../domain/catalogue';
 import { AssistantTabView } from './AssistantTab.view';
 

@@ -1,5 +1,6 @@
 import type { Meta, StoryObj } from '@storybook/react-vite';
-import { CONVERSATION, nothing } from '../../../../test-support/storyData';
+import { CONVERSATION } from '../../../../test-support/chatStoryData';
+import { nothing } from '../../../../test-support/storyData';
 import { ChatHistoryView } from './ChatHistory.view';
 
 const meta = {
