@@ -6,11 +6,20 @@ import {
 } from 'react-native-safe-area-context';
 import { StorageProblemScreen } from './src/components/common/StorageProblemScreen';
 import { ToastHost } from './src/components/common/toast';
+import { WriteNotice } from './src/components/common/WriteNotice';
 import { useLook } from './src/hooks/useLook';
 import { RootStack } from './src/navigation/RootStack';
+import { retryUnshown, useWrites } from './src/store/database';
 import { startApp, useLifecycle } from './src/store/lifecycle';
 import { themedStyles } from './src/theme/themedStyles';
 import { ThemeProvider } from './src/theme/ThemeProvider';
+
+function Writes() {
+  const notice = useWrites(({ slowCount, unshown }) =>
+    slowCount > 0 ? 'stillSaving' : unshown.length > 0 && 'savedNotShown',
+  );
+  return notice && <WriteNotice notice={notice} onRetry={retryUnshown} />;
+}
 
 function Page() {
   const styles = useStyles();
@@ -22,6 +31,7 @@ function Page() {
         {typeof phase === 'object' && (
           <StorageProblemScreen problem={phase.problem} onRetry={startApp} />
         )}
+        <Writes />
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>

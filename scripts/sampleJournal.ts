@@ -23,7 +23,7 @@ export function journalFile(journal: SampleJournal) {
   database.exec(MIGRATIONS.flat().join(';'));
   database.pragma(`user_version = ${MIGRATIONS.length}`);
   journal.stamps?.forEach(([iso2, date, note = null], n) =>
-    insert('stamps', null, `stamp-${n}`, iso2, date, note, time, time),
+    insert('stamps', null, `stamp-${n}`, iso2, date, note, time, time, 'day'),
   );
   journal.wishes?.forEach(iso2 => insert('wishes', iso2, time));
   journal.chats?.forEach(({ iso2, messages }, n) => {
@@ -38,6 +38,8 @@ export function journalFile(journal: SampleJournal) {
         text,
         'sent',
         time,
+        m % 2 ? null : iso2,
+        null,
       ),
     );
   });

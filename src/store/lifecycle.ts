@@ -4,6 +4,7 @@ import { problemBehind, type StorageProblem } from '../domain/storageProblem';
 import { resetChats } from './chatState';
 import { commit, openDatabase, repository } from './database';
 import { loadJournal } from './journal';
+import { stopSelecting } from './selection';
 import { loadSettings, loadStartupLook } from './settings';
 
 interface Lifecycle {
@@ -36,8 +37,8 @@ export async function startApp() {
 }
 
 export function eraseAllData() {
-  return commit(async () => {
-    await repository.eraseAll();
+  return commit(repository.eraseAll, async () => {
+    stopSelecting();
     await loadStores();
     useLifecycle.setState(old => ({ erasures: old.erasures + 1 }));
   });

@@ -23,8 +23,5 @@ export async function loadSettings() {
 }
 
 export function updateSettings(changes: Partial<Settings>) {
-  return commit(async () => {
-    await repository.updateSettings(changes);
-    await loadSettings();
-  });
+  return commit(() => repository.updateSettings(changes), loadSettings);
 }

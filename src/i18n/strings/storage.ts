@@ -1,6 +1,12 @@
 import type { Phrases } from '../phrases';
 
 export const storage = {
+  stillSaving: ['Still saving…', '仍在儲存中…', '仍在保存…'],
+  savedNotShown: [
+    "Saved, but the screen couldn't be updated",
+    '已儲存，但無法更新畫面',
+    '已保存，但页面未能刷新',
+  ],
   corrupt: ['Your travel data is damaged', '旅行資料已損毀', '旅行数据已损坏'],
   corruptDetail: [
     "The file can't be read. It has been left exactly as it is.",

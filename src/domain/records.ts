@@ -1,0 +1,80 @@
+// What a stored row must be for the app to show it. Any other is kept, and skipped.
+import { findCountry } from './catalogue';
+import { ROLES, TOPICS, type Conversation, type Message } from './chat';
+import type { Stamp, WishItem } from './stamp';
+
+export type Check = (value: unknown) => boolean;
+/** A check for each field. */
+export type Shape = Record<string, Check>;
+
+export const isText = (value: unknown) => typeof value === 'string';
+export const oneOf =
+  (choices: readonly unknown[]): Check =>
+  value =>
+    choices.includes(value);
+export const orNull =
+  (check: Check): Check =>
+  value =>
+    value === null || check(value);
+
+export const isCountryCode = (value: unknown) =>
+  isText(value) && findCountry(value) !== undefined;
+
+/** A day that the calendar has. Plain arithmetic, since it runs on every stamp read. */
+export function isDate(value: unknown) {
+  if (!isText(value) || !/^\d{4}-\d\d-\d\d$/.test(value)) {
+    return false;
+  }
+  const [year, month, day] = value.split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
+}
+
+export const STAMP = {
+  id: isText,
+  countryIso2: isCountryCode,
+  visitDate: isDate,
+  precision: oneOf(['day', 'month', 'year']),
+  note: orNull(isText),
+  createdAt: isText,
+  updatedAt: isText,
+};
+
+export const WISH = { countryIso2: isCountryCode, addedAt: isText };
+
+export const CONVERSATION = {
+  id: isText,
+  countryIso2: orNull(isCountryCode),
+  title: isText,
+  createdAt: isText,
+  updatedAt: isText,
+};
+
+export const MESSAGE = {
+  id: isText,
+  conversationId: isText,
+  role: oneOf(ROLES),
+  text: isText,
+  status: oneOf(['sending', 'sent', 'failed']),
+  countryIso2: orNull(isCountryCode),
+  topic: orNull(oneOf(TOPICS)),
+  createdAt: isText,
+};
+
+export function findBadField(shape: Shape, row: unknown) {
+  const fields = Object(row);
+  for (const field in shape) {
+    if (!shape[field](fields[field])) {
+      return field;
+    }
+  }
+}
+
+const fits =
+  <Row>(shape: Shape) =>
+  (row: unknown): row is Row =>
+    findBadField(shape, row) === undefined;
+
+export const isStamp = fits<Stamp>(STAMP);
+export const isWish = fits<WishItem>(WISH);
+export const isConversation = fits<Conversation>(CONVERSATION);
+export const isMessage = fits<Message>(MESSAGE);
