@@ -16,7 +16,7 @@ async function openPickerOnOceania(unstamped) {
   await launchApp();
   for (const iso2 of OCEANIA.filter(code => !unstamped.includes(code))) {
     disk.run(
-      "INSERT INTO stamps VALUES (NULL, ?, ?, '2020-01-01', NULL, '', '')",
+      "INSERT INTO stamps VALUES (NULL, ?, ?, '2020-01-01', NULL, '', '', 'day')",
       iso2,
       iso2,
     );

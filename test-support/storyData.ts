@@ -1,6 +1,5 @@
 // Sample values for stories.
 import { COUNTRIES } from '../src/domain/catalogue';
-import type { Conversation, Message } from '../src/domain/chat';
 import type { Stamp } from '../src/domain/stamp';
 import { deriveStatuses } from '../src/domain/status';
 
@@ -25,30 +24,7 @@ export const STAMPS: Stamp[] = [
   ...fields,
   id: fields.visitDate,
   countryIso2: 'FR',
+  precision: 'day',
   createdAt: time,
   updatedAt: time,
 }));
-
-export const CONVERSATION: Conversation = {
-  id: 'chat',
-  countryIso2: 'PE',
-  title: 'Best time to visit Peru?',
-  createdAt: time,
-  updatedAt: time,
-};
-
-export const QUESTION: Message = {
-  id: 'question',
-  conversationId: CONVERSATION.id,
-  role: 'user',
-  text: CONVERSATION.title,
-  status: 'sent',
-  createdAt: time,
-};
-
-export const REPLY: Message = {
-  ...QUESTION,
-  id: 'reply',
-  role: 'assistant',
-  text: 'This is a sample reply.',
-};

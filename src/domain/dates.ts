@@ -4,6 +4,15 @@ import { parseISO } from 'date-fns/parseISO';
 
 export const EARLIEST_DATE = '1900-01-01';
 
+export const PRECISIONS = ['day', 'month', 'year'] as const;
+export type Precision = (typeof PRECISIONS)[number];
+
+/** When a visit was. Known only to the month or the year, it is stored as that period's first day. */
+export interface VisitDate {
+  visitDate: string;
+  precision: Precision;
+}
+
 export type DateProblem = 'notADate' | 'tooEarly' | 'future';
 
 /** Noon UTC on that day, for pickers that are told to work in UTC. */

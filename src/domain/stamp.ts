@@ -1,14 +1,13 @@
-import { findDateProblem } from './dates';
+import { findDateProblem, type VisitDate } from './dates';
 import { countCodePoints, tidy } from './text';
 
 /** In code points. */
 export const NOTE_LIMIT = 280;
 export const RECENT_LIMIT = 10;
 
-export interface Stamp {
+export interface Stamp extends VisitDate {
   id: string;
   countryIso2: string;
-  visitDate: string;
   note: string | null;
   createdAt: string;
   updatedAt: string;

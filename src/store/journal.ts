@@ -92,6 +92,7 @@ export async function saveStamp(draft: StampDraft) {
       id,
       countryIso2,
       visitDate,
+      precision: 'day',
       note,
       createdAt: now,
       updatedAt: now,

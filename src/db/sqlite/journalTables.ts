@@ -23,7 +23,8 @@ export interface JournalTables {
   removeWish(iso2: string): Promise<void>;
 }
 
-const STAMP_COLUMNS = 'id, countryIso2, visitDate, note, createdAt, updatedAt';
+const STAMP_COLUMNS =
+  'id, countryIso2, visitDate, precision, note, createdAt, updatedAt';
 const NEWEST_FIRST = 'ORDER BY visitDate DESC, createdAt DESC, seq DESC';
 const DELETE_WISH = 'DELETE FROM wishes WHERE countryIso2 = ?';
 
@@ -57,15 +58,23 @@ export function journalTables({ query, transact }: SqlDriver): JournalTables {
         [iso2],
       ) as Promise<Stamp[]>,
 
-    saveStamp: ({ id, countryIso2, visitDate, note, createdAt, updatedAt }) =>
+    saveStamp: ({
+      id,
+      countryIso2,
+      visitDate,
+      precision,
+      note,
+      createdAt,
+      updatedAt,
+    }) =>
       transact([
         [
           'UPDATE stamps SET visitDate = ?, note = ?, updatedAt = ? WHERE id = ?',
           [visitDate, note, updatedAt, id],
         ],
         [
-          `INSERT OR IGNORE INTO stamps (${STAMP_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?)`,
-          [id, countryIso2, visitDate, note, createdAt, updatedAt],
+          `INSERT OR IGNORE INTO stamps (${STAMP_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?)`,
+          [id, countryIso2, visitDate, precision, note, createdAt, updatedAt],
         ],
         [DELETE_WISH, [countryIso2]],
       ]),

@@ -11,6 +11,12 @@ export const stamps = {
   add: ['Stamp visit', '蓋章記錄', '盖章打卡'],
   edit: ['Edit stamp', '編輯印章', '编辑印章'],
   date: ['Visit date', '造訪日期', '到访日期'],
+  monthPattern: [
+    '{{monthName}} {{year}}',
+    '{{year}}年{{month}}月',
+    '{{year}}年{{month}}月',
+  ],
+  yearPattern: ['{{year}}', '{{year}}年', '{{year}}年'],
   shortcuts: ['Shortcuts', '快速選取', '快捷选项'],
   useLastDate: [
     'Last used: {{date}}',
@@ -61,4 +67,19 @@ export const stamps = {
   ],
   discard: ['Discard', '捨棄', '放弃'],
   keepEditing: ['Keep editing', '繼續編輯', '继续编辑'],
+} as const satisfies Phrases;
+
+export const trip = {
+  start: ['Stamp countries', '一次蓋多個章', '批量盖章'],
+  prompt: [
+    'Tap the countries of one trip',
+    '點選同一趟旅程的國家/地區',
+    '点选同一次旅行的国家/地区',
+  ],
+  selected: ['{{total}} selected', '已選取 {{total}} 個', '已选 {{total}} 个'],
+  continue: ['Continue', '繼續', '继续'],
+} as const satisfies Phrases;
+
+export const journal = {
+  title: ['All stamps', '所有印章', '全部印章'],
 } as const satisfies Phrases;

@@ -10,7 +10,12 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
 
-export const Timeline = memo(({ visits }: { visits: Visit[] }) => {
+interface Props {
+  visits: Visit[];
+  onOpenYear?: (year: string) => void;
+}
+
+export const Timeline = memo(({ visits }: Props) => {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
