@@ -1,5 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { journalFile, storedFile } from '../../scripts/sampleJournal';
+import { keepTapsSingle } from './singleTaps';
 
 export { expect };
 
@@ -19,6 +20,7 @@ export const test = base.extend<{ allowedOrigins: string[] }>({
         faults.push(`Asked for ${url}`);
       }
     });
+    await keepTapsSingle(page);
     await run(page);
     expect(faults).toEqual([]);
   },

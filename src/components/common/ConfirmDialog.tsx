@@ -1,84 +1,116 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { floatingShadow, radius, space } from '../../theme/measures';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
 import { Button } from '../ui/Button';
-import { isSecondTap } from '../ui/doubleTap';
 import { Text } from '../ui/Text';
 import { DialogLayer } from './layers';
 
-export interface Confirmation {
+interface Props {
   title: string;
   detail: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** Swaps the buttons, so that a double tap cannot confirm two dialogs in a row. */
+  /** Swaps the buttons, so that no two taps on one spot can confirm two questions in a row. */
   cancelFirst?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-/** The app's one dialog, for what cannot be undone. It is open while it is mounted. */
-export function ConfirmDialog(props: Confirmation) {
+/**
+ * The app's one dialog, for what cannot be undone. It is open while it is mounted.
+ * It grows both ways from a fixed line between its buttons, so that whatever the words and
+ * their size, the upper button of one question never overlaps the lower button of the next.
+ */
+export function ConfirmDialog(props: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const cancelButton = useRef<View>(null);
   useEffect(() => Keyboard.dismiss(), []);
+
+  const confirm = (
+    <Button
+      kind="danger"
+      label={props.confirmLabel}
+      onPress={props.onConfirm}
+    />
+  );
+  const cancel = (
+    <Button
+      ref={cancelButton}
+      kind="outline"
+      label={props.cancelLabel ?? t('common.cancel')}
+      onPress={props.onCancel}
+    />
+  );
   return (
-    <DialogLayer label={props.title} onDismiss={props.onCancel}>
+    <DialogLayer
+      label={props.title}
+      onShow={() => cancelButton.current?.focus()}
+      onDismiss={props.onCancel}
+    >
       <View style={styles.scrim}>
-        <ScrollView
-          style={styles.dialog}
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" variant="title">
-            {props.title}
-          </Text>
-          <Text variant="detail" color="textSecondary">
-            {props.detail}
-          </Text>
-          <View style={[styles.buttons, props.cancelFirst && styles.swapped]}>
-            <Button
-              kind="outline"
-              label={props.cancelLabel ?? t('common.cancel')}
-              onPress={props.onCancel}
-            />
-            <Button
-              kind="danger"
-              label={props.confirmLabel}
-              onPress={event => isSecondTap(event) || props.onConfirm()}
-            />
+        <View style={styles.aboveLine}>
+          <View style={[styles.top, { marginTop: top + space.m }]}>
+            <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+              <Text role="heading" variant="title">
+                {props.title}
+              </Text>
+              <Text variant="detail" color="textSecondary">
+                {props.detail}
+              </Text>
+            </ScrollView>
+            {props.cancelFirst ? cancel : confirm}
           </View>
-        </ScrollView>
+        </View>
+        <View style={styles.belowLine}>
+          <View style={styles.bottom}>
+            {props.cancelFirst ? confirm : cancel}
+          </View>
+        </View>
       </View>
     </DialogLayer>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  scrim: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.m,
-    backgroundColor: palette.scrim,
-  },
-  dialog: {
-    flexGrow: 0,
+const useStyles = themedStyles(palette => {
+  const piece = {
     width: '100%',
     maxWidth: 320,
-    borderRadius: radius.sheet,
+    alignSelf: 'center',
+    padding: space.sheet,
     borderWidth: 1,
     borderColor: palette.divider,
     backgroundColor: palette.card,
-    boxShadow: floatingShadow,
-  },
-  content: { padding: space.sheet, gap: space.s },
-  // Cancel comes first in the tree, so that it takes the focus.
-  buttons: {
-    flexDirection: 'column-reverse',
-    marginTop: space.s,
-    gap: space.s,
-  },
-  swapped: { flexDirection: 'column' },
-}));
+  } as const;
+  return {
+    scrim: {
+      flex: 1,
+      paddingHorizontal: space.m,
+      backgroundColor: palette.scrim,
+    },
+    aboveLine: { height: '60%', justifyContent: 'flex-end' },
+    // The pieces overlap, so that no seam shows between them.
+    belowLine: { flex: 1, marginTop: -1 },
+    top: {
+      ...piece,
+      flexShrink: 1,
+      gap: space.m,
+      paddingBottom: space.xs + 1,
+      borderBottomWidth: 0,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+    },
+    bottom: {
+      ...piece,
+      paddingTop: space.xs,
+      borderTopWidth: 0,
+      borderBottomLeftRadius: radius.sheet,
+      borderBottomRightRadius: radius.sheet,
+    },
+    words: { gap: space.s },
+  };
+});

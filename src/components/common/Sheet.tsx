@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -15,6 +14,7 @@ import { radius, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { useDragToClose } from './useDragToClose';
 
 interface Props {
@@ -41,7 +41,8 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         { paddingTop: top + space.s, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <Pressable
+      <Touchable
+        role="none"
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
@@ -111,7 +112,8 @@ const useStyles = themedStyles(palette => ({
     paddingLeft: space.sheet,
     paddingRight: space.s,
   },
-  title: { flex: 1 },
+  // As much as a single line has beside the button, so that more lines keep clear of the grabber.
+  title: { flex: 1, paddingVertical: 12 },
   scroller: { flexGrow: 0 },
   content: {
     paddingHorizontal: space.sheet,

@@ -4,11 +4,13 @@ import { Modal } from 'react-native';
 
 export interface DialogLayerProps {
   label: string;
+  onShow: () => void;
   onDismiss: () => void;
   children: ReactNode;
 }
 
-export function DialogLayer({ label, onDismiss, children }: DialogLayerProps) {
+export function DialogLayer(props: DialogLayerProps) {
+  const { label, onShow, onDismiss, children } = props;
   return (
     <Modal
       transparent
@@ -16,6 +18,7 @@ export function DialogLayer({ label, onDismiss, children }: DialogLayerProps) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
+      onShow={onShow}
       onRequestClose={onDismiss}
     >
       {children}

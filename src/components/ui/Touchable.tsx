@@ -1,24 +1,34 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
+import { isSecondTap } from './doubleTap';
 
 export interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
+  /** For a control that is meant to be tapped in quick succession, such as + and −. */
+  repeats?: boolean;
+  ref?: Ref<View>;
   children?: ReactNode;
 }
 
-/** The base of every control: a button that shows when it is pressed or disabled. */
-export function Touchable({ style, disabled, ...rest }: TouchableProps) {
+/**
+ * The base of every control: a button that shows when it is pressed or disabled, and
+ * ignores the second tap of a double tap.
+ */
+export function Touchable(props: TouchableProps) {
+  const { style, disabled, repeats, onPress, ...rest } = props;
   return (
     <Pressable
       role="button"
       {...rest}
       disabled={disabled}
+      onPress={event => isSecondTap(event, repeats) || onPress?.(event)}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
