@@ -46,7 +46,9 @@ export function findLayoutFaults() {
     const room = { across: true, down: true };
     let spills =
       text.scrollWidth > text.clientWidth + 1 ||
-      text.scrollHeight > text.clientHeight + 4;
+      // A text with a limit on its lines ends in an ellipsis.
+      (text.scrollHeight > text.clientHeight + 4 &&
+        getComputedStyle(text).webkitLineClamp === 'none');
     for (
       let outer = text.parentElement;
       outer && outer !== document.body;

@@ -27,16 +27,28 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabProps {
   name: keyof TabRoutes;
+  routeKey: string;
   selected: boolean;
   navigation: BottomTabBarProps['navigation'];
 }
 
-const Tab = memo(({ name, selected, navigation }: TabProps) => {
+const Tab = memo(({ name, routeKey, selected, navigation }: TabProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const Icon = ICONS[name];
   const color = selected ? 'primary' : 'textSecondary';
+  function open() {
+    // The tab in view scrolls to its top on this.
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    if (!selected) {
+      navigation.navigate(name);
+    }
+  }
   return (
     <Touchable
       role={TAB_ROLE}
@@ -44,7 +56,7 @@ const Tab = memo(({ name, selected, navigation }: TabProps) => {
       aria-selected={selected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={t(`tab.${name}`)}
-      onPress={() => navigation.navigate(name)}
+      onPress={open}
       style={styles.tab}
     >
       <Icon size={24} strokeWidth={1.8} color={palette[color]} />
@@ -65,10 +77,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   };
   return (
     <View role="tablist" style={[styles.bar, clear]}>
-      {state.routes.map(({ name }, index) => (
+      {state.routes.map(({ name, key }, index) => (
         <Tab
           key={name}
           name={name as keyof TabRoutes}
+          routeKey={key}
           selected={index === state.index}
           navigation={navigation}
         />

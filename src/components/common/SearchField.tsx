@@ -2,11 +2,11 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme/measures';
 import { usePalette } from '../../theme/ThemeProvider';
 import { IconButton } from '../ui/IconButton';
-import { TextField } from '../ui/TextField';
+import { TextField, type Field } from '../ui/TextField';
 
 interface Props {
   query: string;
@@ -16,10 +16,9 @@ interface Props {
 export function SearchField({ query, onChange }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const input = useRef<TextInput>(null);
+  const input = useRef<Field>(null);
   // The field owns its text, so that input methods work. Only clearing is passed down.
   const typed = useRef(query);
-  const initial = useRef(query).current;
   useEffect(() => {
     if (query === '' && typed.current !== '') {
       typed.current = '';
@@ -33,7 +32,7 @@ export function SearchField({ query, onChange }: Props) {
         ref={input}
         label={t('countries.search')}
         placeholder={t('countries.search')}
-        defaultValue={initial}
+        defaultValue={query}
         onChangeText={text => {
           typed.current = text;
           onChange(text);

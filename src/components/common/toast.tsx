@@ -20,10 +20,16 @@ import { ToastLayer } from './layers';
 const ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
 type ToastType = keyof typeof ICONS;
 
-export function showToast(text: string, type: ToastType = 'success') {
-  Toast.show({ type, text1: text });
+export function showToast(
+  text: string,
+  type: ToastType = 'success',
+  detail?: string,
+) {
+  Toast.show({ type, text1: text, text2: detail });
   // A browser ignores this, and announces the card's alert role instead.
-  AccessibilityInfo.announceForAccessibility(text);
+  AccessibilityInfo.announceForAccessibility(
+    detail ? `${text}\n${detail}` : text,
+  );
 }
 
 export const showSaveFailed = () =>
@@ -38,7 +44,8 @@ export async function reportFailure(write: Promise<boolean>) {
   return saved;
 }
 
-function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+function ToastCard(props: ToastConfigParams<unknown>) {
+  const { type, text1, text2, isVisible } = props;
   const styles = useStyles();
   const palette = usePalette();
   const Icon = ICONS[type as ToastType];
@@ -48,9 +55,14 @@ function ToastCard({ type, text1, isVisible }: ToastConfigParams<unknown>) {
         size={20}
         color={type === 'error' ? palette.danger : palette.primary}
       />
-      <Text variant="label" style={styles.text}>
-        {text1}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="label">{text1}</Text>
+        {!!text2 && (
+          <Text variant="detail" color="textSecondary">
+            {text2}
+          </Text>
+        )}
+      </View>
     </View>
   ) : null;
 }
@@ -101,5 +113,5 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     boxShadow: floatingShadow,
   },
-  text: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
 }));

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { View } from 'react-native';
 import { radius, size, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
@@ -7,21 +8,28 @@ import { Touchable } from './Touchable';
 interface Props {
   label: string;
   selected?: boolean;
+  /** Lies over the map, where a solid primary chip would dissolve over a visited country. */
+  floating?: boolean;
   onPress: () => void;
+  ref?: Ref<View>;
 }
 
-export function Chip({ label, selected = false, onPress }: Props) {
+export function Chip(props: Props) {
+  const { label, selected = false, floating, onPress, ref } = props;
   const styles = useStyles();
+  const chosen = floating ? styles.outlined : styles.filled;
+  const chosenInk = floating ? 'primary' : 'onPrimary';
   return (
     <Touchable
+      ref={ref}
       onPress={onPress}
       // A phone reads the first of these, a browser the second.
       accessibilityState={{ selected }}
       aria-pressed={selected}
       style={styles.target}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
-        <Text variant="label" color={selected ? 'onPrimary' : 'textSecondary'}>
+      <View style={[styles.pill, selected && chosen]}>
+        <Text variant="label" color={selected ? chosenInk : 'textSecondary'}>
           {label}
         </Text>
       </View>
@@ -46,5 +54,11 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.divider,
     backgroundColor: palette.card,
   },
-  selected: { backgroundColor: palette.primary, borderColor: palette.primary },
+  filled: { backgroundColor: palette.primary, borderColor: palette.primary },
+  outlined: {
+    paddingHorizontal: 13,
+    paddingVertical: 6,
+    borderWidth: 2,
+    borderColor: palette.primary,
+  },
 }));

@@ -1,5 +1,13 @@
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+// With React Native's own, a touch on the row can reach a gesture beneath it on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 import { space } from '../../theme/measures';
 import { useSidewaysWheel } from './useSidewaysWheel';
 
@@ -8,39 +16,66 @@ interface Props {
   label: string;
   /** Wrap onto more lines. Otherwise the row scrolls, from edge to edge. */
   wrap?: boolean;
+  /** A chip to scroll into view, whenever `key` changes. */
+  inView?: { chip: RefObject<View | null>; key: unknown };
   children: ReactNode;
 }
 
-export function ChipRow({ label, wrap, children }: Props) {
+function ScrollingRow({ label, inView, children }: Props) {
+  const { chip, key } = inView ?? {};
   const scroller = useRef<ScrollView>(null);
+  const row = useRef<View>(null);
+  const frame = useRef({ offset: 0, width: 0 }).current;
   useSidewaysWheel(scroller);
-  const row = (
-    <View
-      role="group"
-      aria-label={label}
-      style={[styles.row, wrap ? styles.wrapping : styles.gutter]}
-    >
-      {children}
-    </View>
-  );
-  return wrap ? (
-    row
-  ) : (
+
+  const reveal = useCallback(() => {
+    if (row.current && frame.width > 0) {
+      chip?.current?.measureLayout(row.current, (left, _top, width) => {
+        const least = left + width + space.m - frame.width;
+        const x = Math.min(Math.max(frame.offset, least), left - space.m);
+        if (x !== frame.offset) {
+          scroller.current?.scrollTo({ x });
+        }
+      });
+    }
+  }, [chip, frame]);
+  useEffect(reveal, [reveal, key]);
+
+  return (
     <ScrollView
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={event => (frame.offset = event.nativeEvent.contentOffset.x)}
+      onLayout={event => {
+        frame.width = event.nativeEvent.layout.width;
+        reveal();
+      }}
       style={styles.scroller}
     >
-      {row}
+      <View ref={row} role="group" aria-label={label} style={styles.line}>
+        {children}
+      </View>
     </ScrollView>
   );
 }
 
+export function ChipRow(props: Props) {
+  return props.wrap ? (
+    <View role="group" aria-label={props.label} style={styles.lines}>
+      {props.children}
+    </View>
+  ) : (
+    <ScrollingRow {...props} />
+  );
+}
+
+const chips = { flexDirection: 'row', columnGap: space.s } as const;
+
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: 'row', columnGap: space.s },
-  wrapping: { flexWrap: 'wrap' },
-  gutter: { paddingHorizontal: space.m },
+  line: { ...chips, paddingHorizontal: space.m },
+  lines: { ...chips, flexWrap: 'wrap' },
 });

@@ -5,6 +5,9 @@ import { themedStyles } from '../../theme/themedStyles';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** Enough for the longest note as prose, but not for one that is all line breaks. */
+const DETAIL_LINES = 8;
+
 interface Props extends Omit<TouchableProps, 'children'> {
   title: string;
   detail?: string | null;
@@ -29,7 +32,11 @@ export function Row({
         <View style={styles.texts}>
           <Text variant="rowTitle">{title}</Text>
           {!!detail && (
-            <Text variant="detail" color="textSecondary">
+            <Text
+              variant="detail"
+              color="textSecondary"
+              numberOfLines={DETAIL_LINES}
+            >
               {detail}
             </Text>
           )}
