@@ -9,16 +9,22 @@ export interface DeviceLocale {
   countryCode?: string;
 }
 
+// Besides zh, phones offer Cantonese, Mandarin, Hokkien, Hakka and Shanghainese.
+const CHINESE = ['zh', 'yue', 'cmn', 'nan', 'hak', 'wuu'];
 const TRADITIONAL_REGIONS = ['TW', 'HK', 'MO'];
 
 /** The language that "System" stands for. A named script wins over the region. */
 export function languageOfLocale(locale: DeviceLocale | undefined): Language {
-  if (locale?.languageCode !== 'zh') {
+  const { languageCode = '', scriptCode, countryCode = '' } = locale ?? {};
+  if (!CHINESE.includes(languageCode)) {
     return 'en';
   }
-  const traditional = locale.scriptCode
-    ? locale.scriptCode === 'Hant'
-    : TRADITIONAL_REGIONS.includes(locale.countryCode ?? '');
+  // Cantonese is written in Traditional characters everywhere but the mainland.
+  const usuallyTraditional =
+    languageCode === 'yue'
+      ? countryCode !== 'CN'
+      : TRADITIONAL_REGIONS.includes(countryCode);
+  const traditional = scriptCode ? scriptCode === 'Hant' : usuallyTraditional;
   return traditional ? 'zh-Hant' : 'zh-Hans';
 }
 

@@ -6,7 +6,9 @@ function subscribe(onChange: () => void) {
   return () => window.removeEventListener('languagechange', onChange);
 }
 
-const LANGUAGE_TAG = /^([a-z]+)(?:-([A-Z][a-z]{3}))?(?:-([A-Z]{2}))?/;
+// An older form puts the language after zh, as in zh-yue-HK.
+const LANGUAGE_TAG =
+  /^(?:zh-(?=[a-z]{3}\b))?([a-z]+)(?:-([A-Z][a-z]{3}))?(?:-([A-Z]{2}))?/;
 
 // Not react-native-localize, which gives a tag with no region another language's,
 // nor Intl.Locale, which throws on tags that browsers do report.

@@ -10,6 +10,13 @@ test.each([
   ['zh', 'Hant', 'US', 'zh-Hant'],
   ['zh', 'Hant', 'CN', 'zh-Hant'],
   ['zh', 'Hans', 'HK', 'zh-Hans'],
+  ['yue', undefined, 'HK', 'zh-Hant'],
+  ['yue', undefined, 'CA', 'zh-Hant'],
+  ['yue', undefined, undefined, 'zh-Hant'],
+  ['yue', undefined, 'CN', 'zh-Hans'],
+  ['yue', 'Hans', 'HK', 'zh-Hans'],
+  ['nan', undefined, 'TW', 'zh-Hant'],
+  ['wuu', undefined, 'CN', 'zh-Hans'],
   ['en', undefined, 'TW', 'en'],
   ['ja', undefined, 'JP', 'en'],
 ])(
