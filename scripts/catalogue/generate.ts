@@ -1,11 +1,10 @@
 // Writes the catalogue, and the search index that holds other names and sort ranks.
 import codeMappings from 'cldr-core/supplemental/codeMappings.json';
-import { Converter } from 'opencc-js';
 import { emitGenerated, jsonRows } from '../generated';
 import { labelPoint } from '../map/labelPoints';
-import { allCldrNames, cldrNames } from './cldrNames';
+import { cldrNames } from './cldrNames';
 import { countryList } from './countryList';
-import { OTHER_NAMES } from './otherNames';
+import { folded, PLACE_CODES, searchNames, SIMPLIFIED } from './searchNames';
 
 const REGIONAL_INDICATOR_A = 0x1f1e6;
 
@@ -44,21 +43,6 @@ const order = {
 const codes: Record<string, { _alpha3?: string; _numeric?: string }> =
   codeMappings.supplemental.codeMappings;
 
-const toSimplified = Converter({ from: 'tw', to: 'cn' });
-const toTraditional = Converter({ from: 'cn', to: 'tw' });
-
-// People type one region's name for a country in another region's script.
-const inBothScripts = (name: string) => [
-  name,
-  toSimplified(name),
-  toTraditional(name),
-];
-const withSaintBothWays = (name: string) => [
-  name,
-  name.replace(/^Saint /, 'St '),
-  name.replace(/^St\. /, 'Saint '),
-];
-
 const searchIndex = countries.map(({ iso2, names }) => ({
   iso2,
   iso3: codes[iso2]._alpha3,
@@ -68,14 +52,22 @@ const searchIndex = countries.map(({ iso2, names }) => ({
       list.indexOf(iso2),
     ]),
   ),
-  otherNames: [
-    ...new Set(
-      [names.en, ...allCldrNames(iso2), ...(OTHER_NAMES[iso2] ?? [])]
-        .flatMap(inBothScripts)
-        .flatMap(withSaintBothWays),
-    ),
-  ].filter(name => !Object.values(names).includes(name)),
+  shown: {
+    en: folded(names.en),
+    'zh-Hant': folded(names.zhHant),
+    'zh-Hans': folded(names.zhHans),
+  },
+  ...searchNames(iso2, [names.en]),
 }));
+
+const otherLand = PLACE_CODES.filter(
+  code => !countries.some(({ iso2 }) => iso2 === code),
+).map(code => ({ code, names: cldrNames(code), ...searchNames(code, []) }));
 
 emitGenerated('src/assets/catalogue.json', jsonRows(countries));
 emitGenerated('src/assets/search-index.json', jsonRows(searchIndex));
+emitGenerated('src/assets/search-other-land.json', jsonRows(otherLand));
+emitGenerated(
+  'src/assets/search-simplified.json',
+  `${JSON.stringify(SIMPLIFIED)}\n`,
+);

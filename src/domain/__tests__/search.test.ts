@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { holds } from '../../../test-support/properties';
 import { COUNTRIES } from '../catalogue';
 import { LANGUAGES, nameIn } from '../language';
-import { searchCountries } from '../search';
+import { LANDS } from '../map/lands';
+import { findOtherLand, searchCountries } from '../search';
 
 const codes = (query, language = 'en') =>
   searchCountries(query, language).map(c => c.iso2);
@@ -34,6 +35,26 @@ test.each([
   ['Trinidad & Tobago', 'TT'],
   ['deu', 'DE'],
   ['na', 'NA'],
+  ['Bosnia-Herzegovina', 'BA'],
+  ['Trinidad Tobago', 'TT'],
+  ['Tobago and Trinidad', 'TT'],
+  ['Korea, South', 'KR'],
+  ['Slovak Republic', 'SK'],
+  ['Brunei Darussalam', 'BN'],
+  ['Kingdom of Thai', 'TH'],
+  ['Republic of Japan', 'JP'],
+  ['Fiji Islands', 'FJ'],
+  ['Suomi', 'FI'],
+  ['Phillipines', 'PH'],
+  ['Phillip', 'PH'],
+  ['Columbia', 'CO'],
+  ['Kirgistan', 'KG'],
+  ['Irland', 'IE'],
+  ['Untied Kingdon', 'GB'],
+  ['Herzegowina', 'BA'],
+  ['日本', 'JP'],
+  ['紐西蘭', 'NZ'],
+  ['riben', 'JP'],
 ])('%j finds %s first', (query, iso2) => {
   expect(codes(query)[0]).toBe(iso2);
 });
@@ -55,6 +76,16 @@ test.each([
   ['印尼', 'ID'],
   ['日本。', 'JP'],
   ['japan', 'JP'],
+  ['riben', 'JP'],
+  ['rì běn', 'JP'],
+  ['xinjia', 'SG'],
+  ['feilvbin', 'PH'],
+  ['bilu', 'PE'],
+  ['milu', 'PE'],
+  ['大韓民國', 'KR'],
+  ['南非共和国', 'ZA'],
+  ['特立尼达多巴哥', 'TT'],
+  ['新家坡', 'SG'],
 ])('%j finds %s first in either Chinese', (query, iso2) => {
   expect([codes(query, 'zh-Hant')[0], codes(query, 'zh-Hans')[0]]).toEqual([
     iso2,
@@ -71,7 +102,9 @@ test('matches rank by exact name, code, prefix, word prefix, then substring', ()
 
 test('what names no country finds none, and is never read as a pattern', () => {
   expect(
-    ['Atlantis', 'Россия', '😀', 'fr.*ce'].flatMap(query => codes(query)),
+    ['Atlantis', 'Paris', 'Bali', '东京', 'Россия', '😀', 'fr.*ce'].flatMap(
+      query => codes(query),
+    ),
   ).toEqual([]);
 });
 
@@ -117,4 +150,74 @@ test('a country stays in the list while its name is typed, in any case', () => {
     ),
     600,
   );
+});
+
+test('every Chinese name finds its country first in every language', () => {
+  for (const language of LANGUAGES) {
+    for (const { iso2, names } of COUNTRIES) {
+      for (const query of [names.zhHant, names.zhHans]) {
+        expect([query, codes(query, language)[0]]).toEqual([query, iso2]);
+      }
+    }
+  }
+});
+
+test('formal names and pinyin do not crowd a short English query', () => {
+  expect(codes('kingd')).toEqual(['GB']);
+  expect(codes('bax')).toEqual([]);
+  expect(codes('bax', 'zh-Hans')).toEqual(['BR']);
+});
+
+test('slips are allowed only when nothing else matches', () => {
+  expect(codes('Zambia')).toEqual(['ZM']);
+  expect(codes('Austria')).toEqual(['AT']);
+});
+
+const SLIPS = {
+  wrong: (name, at) => `${name.slice(0, at)}j${name.slice(at + 1)}`,
+  extra: (name, at) => `${name.slice(0, at)}j${name.slice(at)}`,
+  missing: (name, at) => name.slice(0, at) + name.slice(at + 1),
+  swapped: (name, at) =>
+    name.slice(0, at) + name[at + 1] + name[at] + name.slice(at + 2),
+};
+
+test('a name of ten letters or more survives any one slip', () => {
+  holds(
+    fc.property(
+      fc.constantFrom(
+        ...COUNTRIES.filter(({ names }) => /^\w{10,}$/.test(names.en)),
+      ),
+      fc.constantFrom(...Object.values(SLIPS)),
+      fc.nat(),
+      ({ iso2, names: { en } }, slip, place) => {
+        expect(codes(slip(en, place % (en.length - 1)))).toContain(iso2);
+      },
+    ),
+    600,
+  );
+});
+
+test.each([
+  ['Aruba', 'AW'],
+  ['greenl', 'GL'],
+  ['Grenland', 'GL'],
+  ['Anguilla', 'AI'],
+  ['Saint Martin', 'MF'],
+  ['Antarctica', 'AQ'],
+  ['關島', 'GU'],
+])('%j is the other land %s, and no country', (query, code) => {
+  expect([codes(query), findOtherLand(query, 'en')?.code]).toEqual([[], code]);
+});
+
+test("each of the map's other lands is found by its name, never a look-alike country", () => {
+  for (const language of LANGUAGES) {
+    for (const land of LANDS.filter(({ isCountry }) => !isCountry)) {
+      const name = nameIn(land, language);
+      expect([name, findOtherLand(name, language)?.code]).toEqual([
+        name,
+        land.code,
+      ]);
+    }
+  }
+  expect(findOtherLand('gree', 'en')).toBeUndefined();
 });
