@@ -53,3 +53,11 @@ test('the query and filters survive Country Detail, and the row shows its change
   await press('Back');
   expect(rows()).toEqual(['Papua New Guinea Wish']);
 });
+
+test('a land that is on the map but not in the list is said to be so', async () => {
+  await openTab('Countries');
+  await type('Search countries', 'Greenland');
+  expect(screen.getByText(/^Greenland .*199/)).toBeOnTheScreen();
+  await press('Clear filters');
+  expect(rows()[0]).toBe('Afghanistan Unexplored');
+});

@@ -78,3 +78,12 @@ test('the pick can be wished for and opened', async () => {
   expect(textOf('country-card')).toBe('Fiji Oceania Wish');
   expect(button('Stamp visit')).toBeOnTheScreen();
 });
+
+test('Back from Details returns to the picker and its suggestion', async () => {
+  await openPickerOnOceania(['FJ', 'TO']);
+  const suggestion = await pick();
+  await press('Details');
+  await press('Back');
+  expect(button('Pick again')).toBeEnabled();
+  expect(await pick()).toBe(suggestion);
+});

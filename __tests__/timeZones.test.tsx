@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { saveStamp } from '../src/store/journal';
+import { saveStamps } from '../src/store/journal';
 import {
   button,
   changeDevice,
@@ -67,10 +67,9 @@ test('today is judged at the moment of saving', async () => {
 });
 
 test('the rule holds below the screen', async () => {
-  const outcome = saveStamp({
-    id: 'x',
-    countryIso2: 'FR',
+  const outcome = saveStamps([{ id: 'x', countryIso2: 'FR' }], {
     visitDate: '2024-01-02',
+    precision: 'day',
     note: '',
   });
   await wait();

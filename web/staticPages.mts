@@ -2,7 +2,7 @@ import type { Plugin } from 'vite';
 import catalogue from '../src/assets/catalogue.json' with { type: 'json' };
 
 const ADDRESSES = [
-  ...['map', 'countries', 'assistant', 'stats', 'profile', 'credits'],
+  ...['map', 'countries', 'assistant', 'stats', 'profile', 'stamps', 'credits'],
   ...catalogue.map(({ iso2 }) => `country/${iso2}`),
 ];
 

@@ -33,6 +33,16 @@ export function findDateProblem(
   return date > today ? 'future' : null;
 }
 
+/** While a year is being typed, it has fewer than four digits. */
+export const yearOf = (date: string) => date.split('-')[0];
+export const monthOf = (date: string) => date.split('-')[1];
+
+/** The date as it is stored: the first day of the period that it is known to. */
+export function firstDayOf({ visitDate, precision }: VisitDate) {
+  const month = precision === 'month' ? monthOf(visitDate) : '01';
+  return precision === 'day' ? visitDate : `${yearOf(visitDate)}-${month}-01`;
+}
+
 /** The day on which an instant falls, by the JavaScript engine's time zone. */
 export function localDateOf(instant: Date) {
   const day = Date.UTC(
@@ -42,3 +52,6 @@ export function localDateOf(instant: Date) {
   );
   return fromPickerInstant(new Date(day));
 }
+
+export const isSameVisit = (a: VisitDate, b: VisitDate) =>
+  a.precision === b.precision && firstDayOf(a) === firstDayOf(b);

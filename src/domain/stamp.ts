@@ -1,4 +1,4 @@
-import { findDateProblem, type VisitDate } from './dates';
+import { findDateProblem, firstDayOf, type VisitDate } from './dates';
 import { countCodePoints, tidy } from './text';
 
 /** In code points. */
@@ -18,9 +18,15 @@ export interface WishItem {
   addedAt: string;
 }
 
-/** What the traveller types. */
-export interface StampFields {
-  visitDate: string;
+/** At most one of these. With none, every stamp. */
+export interface StampFilter {
+  id?: string;
+  iso2?: string;
+  year?: string;
+}
+
+/** What the traveller types. The date keeps its day until it is saved, whatever the precision. */
+export interface StampFields extends VisitDate {
   note: string;
 }
 
@@ -33,10 +39,8 @@ export function checkStamp(
   today: string,
   storedDate?: string,
 ) {
-  const dateProblem =
-    fields.visitDate === storedDate
-      ? null
-      : findDateProblem(fields.visitDate, today);
+  const date = firstDayOf(fields);
+  const dateProblem = date === storedDate ? null : findDateProblem(date, today);
   const noteLength = countCodePoints(tidy(fields.note));
   return {
     dateProblem,

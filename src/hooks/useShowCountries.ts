@@ -7,10 +7,14 @@ export function useShowCountries() {
   const navigation = useNavigation();
   return useCallback(
     ({ continent = 'all', status = 'all' }: TabRoutes['Countries'] = {}) =>
-      navigation.navigate('Tabs', {
-        screen: 'Countries',
-        params: { continent, status },
-      }),
+      navigation.navigate(
+        'Tabs',
+        {
+          screen: 'Countries',
+          params: { continent, status },
+        },
+        { pop: true },
+      ),
     [navigation],
   );
 }

@@ -27,6 +27,13 @@ export function formatDate(
   });
 }
 
+/** A month by itself, from its two digits. */
+export const formatMonth = (t: TFunction, digits: string) =>
+  t('stamps.monthAlone', {
+    month: Number(digits),
+    monthName: MONTH_NAMES[Number(digits) - 1],
+  });
+
 /** "14 May 2023", "May 2023" or "2023", as closely as the visit is known. */
 export const formatVisit = (t: TFunction, visit: VisitDate) =>
   formatDate(t, visit.visitDate, visit.precision);

@@ -5,7 +5,8 @@ export {
   CountryChooser,
 } from '../features/assistant';
 export { CountriesTab, CountryDetail } from '../features/countries';
+export { AllStamps } from '../features/journal';
 export { RandomPicker } from '../features/picker';
 export { Credits, ProfileTab } from '../features/profile';
-export { StampSheet } from '../features/stamps';
+export { MoveStamp, StampSheet, TripSheet } from '../features/stamps';
 export { StatsTab } from '../features/stats';

@@ -5,12 +5,13 @@ import {
 import { findCountry } from '../domain/catalogue';
 import type { StackRoutes } from '../types/routes';
 
-const PAGES = /^\/(map|countries|assistant|stats|profile|credits)$/;
+const PAGES = /^\/(map|countries|assistant|stats|profile|stamps|credits)$/;
 
 // Sheets and choosers have addresses for Back's sake. A reload opens the screen under them.
 const UNDERNEATH: Record<string, string> = {
   '': '/map',
   '/index.html': '/map',
+  '/trip': '/map',
   '/surprise': '/map',
   '/assistant/history': '/assistant',
   '/assistant/country': '/assistant',
@@ -24,16 +25,18 @@ function knownAddress(address: string) {
   const typed = pathname.toLowerCase().replace(/\/+$/, '');
   const page = UNDERNEATH[typed] ?? typed;
   const country = findCountry(
-    /^\/country\/(\w\w)(\/stamp)?$/.exec(page)?.[1].toUpperCase(),
+    /^\/country\/(\w\w)(\/stamp|\/stamp\/move)?$/.exec(page)?.[1].toUpperCase(),
   );
   if (country) {
     return `/country/${country.iso2}`;
   }
-  if (page === '/map') {
-    const view = [...searchParams].filter(([name]) =>
-      ['lat', 'lng', 'zoom'].includes(name),
-    );
-    return view.length ? `${page}?${new URLSearchParams(view)}` : page;
+  const query = [...searchParams].filter(([name, value]) =>
+    page === '/stamps'
+      ? name === 'year' && /^\d{4}$/.test(value)
+      : page === '/map' && ['lat', 'lng', 'zoom'].includes(name),
+  );
+  if (query.length) {
+    return `${page}?${new URLSearchParams(query)}`;
   }
   return PAGES.test(page) ? page : '/not-found';
 }
@@ -56,6 +59,9 @@ export const linking: LinkingOptions<StackRoutes> = {
       },
       CountryDetail: 'country/:iso2',
       StampSheet: 'country/:iso2/stamp',
+      MoveStamp: 'country/:iso2/stamp/move',
+      TripSheet: 'trip',
+      AllStamps: 'stamps',
       RandomPicker: 'surprise',
       CountryChooser: 'assistant/country',
       ChatHistory: 'assistant/history',

@@ -2,16 +2,22 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Overview } from '../db/sqlite/journalTables';
-import { checkStamp, type Stamp, type StampFields } from '../domain/stamp';
+import { firstDayOf } from '../domain/dates';
+import {
+  checkStamp,
+  type Stamp,
+  type StampFields,
+  type WishItem,
+} from '../domain/stamp';
 import { deriveStatuses, statusOf, type Statuses } from '../domain/status';
 import { tidy } from '../domain/text';
 import { commit, repository } from './database';
+import { stopSelecting } from './selection';
 import { today } from './today';
 
+/** A country's entry in `visits` is a new object exactly when its stamps may have changed. */
 interface Journal extends Overview {
   statuses: Statuses;
-  /** The stamps of each country that has been opened. */
-  stampsByCountry: Record<string, Stamp[] | undefined>;
   /** A country's first stamp that the map has yet to mark. */
   justEarned: string | null;
 }
@@ -20,114 +26,114 @@ export const useJournal = create<Journal>(() => ({
   visits: [],
   wishes: [],
   recent: [],
-  lastSavedDate: null,
+  lastAdded: null,
   statuses: new Map(),
-  stampsByCountry: {},
   justEarned: null,
 }));
 
-function showOverview(
-  overview: Overview,
-  stampsByCountry: Journal['stampsByCountry'],
-) {
-  const statuses = deriveStatuses(
-    overview.visits.map(visit => visit.iso2),
-    overview.wishes.map(wish => wish.countryIso2),
-  );
-  useJournal.setState(old => ({
-    ...overview,
-    stampsByCountry,
-    // The same object while no status changes, so that the map has nothing to redraw.
-    statuses: shallow(old.statuses, statuses) ? old.statuses : statuses,
-    justEarned:
-      statuses.get(old.justEarned ?? '') === 'visited' ? old.justEarned : null,
-  }));
+function show(changes: Partial<Omit<Journal, 'statuses'>>) {
+  useJournal.setState(old => {
+    const { visits, wishes, justEarned } = { ...old, ...changes };
+    const statuses = deriveStatuses(
+      visits.map(visit => visit.iso2),
+      wishes.map(wish => wish.countryIso2),
+    );
+    return {
+      ...changes,
+      // The same object while no status changes, so that the map has nothing to redraw.
+      statuses: shallow(old.statuses, statuses) ? old.statuses : statuses,
+      justEarned:
+        statuses.get(justEarned ?? '') === 'visited' ? justEarned : null,
+    };
+  });
 }
 
 export async function loadJournal() {
-  showOverview(await repository.readOverview(), {});
-  clearJustEarned();
+  show({ ...(await repository.readOverview()), justEarned: null });
+  stopSelecting();
 }
 
-export async function loadStamps(iso2: string) {
-  // Once read, every write keeps them fresh.
-  if (useJournal.getState().stampsByCountry[iso2]) {
-    return;
-  }
-  const stamps = await repository.readStamps(iso2);
-  useJournal.setState(old => ({
-    stampsByCountry: { ...old.stampsByCountry, [iso2]: stamps },
-  }));
-}
+const withWishesOf = (codes: readonly string[], read: WishItem[]) => [
+  ...useJournal
+    .getState()
+    .wishes.filter(wish => !codes.includes(wish.countryIso2)),
+  ...read,
+];
 
-async function reloadCountry(iso2: string) {
-  const [overview, stamps] = await Promise.all([
-    repository.readOverview(),
-    repository.readStamps(iso2),
-  ]);
-  showOverview(overview, {
-    ...useJournal.getState().stampsByCountry,
-    [iso2]: stamps,
+async function reloadCountries(codes: readonly string[]) {
+  const read = await repository.readOverview(codes);
+  const { visits, statuses, justEarned } = useJournal.getState();
+  show({
+    ...read,
+    visits: [
+      ...visits.filter(visit => !codes.includes(visit.iso2)),
+      ...read.visits,
+    ],
+    wishes: withWishesOf(codes, read.wishes),
+    justEarned:
+      read.visits.find(visit => statuses.get(visit.iso2) !== 'visited')?.iso2 ??
+      justEarned,
   });
 }
 
-export interface StampDraft extends StampFields {
-  /** Fixed when the sheet opens, so that saving again writes the same stamp. */
-  id: string;
-  countryIso2: string;
-}
+/** The id is fixed when the sheet opens, so that saving again writes the same stamp. */
+export type StampTarget = Pick<Stamp, 'id' | 'countryIso2'>;
 
-export async function saveStamp(draft: StampDraft) {
-  const { id, countryIso2, visitDate } = draft;
-  const { statuses, stampsByCountry } = useJournal.getState();
-  const stored = stampsByCountry[countryIso2]?.find(stamp => stamp.id === id);
-  if (!checkStamp(draft, today(), stored?.visitDate).valid) {
+/** Gives every target the same date and note, all or none. `stored` is the stamp being edited. */
+export async function saveStamps(
+  targets: readonly StampTarget[],
+  fields: StampFields,
+  stored?: Stamp,
+) {
+  if (!checkStamp(fields, today(), stored?.visitDate).valid) {
     return 'invalid';
   }
-  const before = statusOf(statuses, countryIso2);
+  const codes = targets.map(target => target.countryIso2);
+  const { statuses } = useJournal.getState();
   const now = new Date().toISOString();
-  const saved = await commit(async () => {
-    const note = tidy(draft.note) || null;
-    await repository.saveStamp({
-      id,
-      countryIso2,
-      visitDate,
-      precision: 'day',
-      note,
-      createdAt: now,
-      updatedAt: now,
-    });
-    await reloadCountry(countryIso2);
-    if (before !== 'visited') {
-      useJournal.setState({ justEarned: countryIso2 });
-    }
-  });
+  const stamps = targets.map(target => ({
+    ...target,
+    visitDate: firstDayOf(fields),
+    precision: fields.precision,
+    note: tidy(fields.note) || null,
+    createdAt: now,
+    updatedAt: now,
+  }));
+  const saved = await commit(
+    () => repository.saveStamps(stamps),
+    () => reloadCountries(stored ? [...codes, stored.countryIso2] : codes),
+  );
   if (!saved) {
     return 'failed';
   }
-  return before === 'wish' ? 'moved' : 'stamped';
+  return codes.some(iso2 => statuses.get(iso2) === 'wish') ? 'moved' : 'stamped';
 }
 
 export function deleteStamp({ id, countryIso2 }: Stamp) {
-  return commit(async () => {
-    await repository.deleteStamp(id);
-    await reloadCountry(countryIso2);
-  });
+  return commit(
+    () => repository.deleteStamp(id),
+    () => reloadCountries([countryIso2]),
+  );
 }
 
 export function setWish(iso2: string, wished: boolean) {
-  return commit(async () => {
-    await (wished
-      ? repository.addWish({
-          countryIso2: iso2,
-          addedAt: new Date().toISOString(),
-        })
-      : repository.removeWish(iso2));
-    await reloadCountry(iso2);
-  });
+  const addedAt = new Date().toISOString();
+  return commit(
+    () =>
+      wished
+        ? repository.addWish({ countryIso2: iso2, addedAt })
+        : repository.removeWish(iso2),
+    async () => {
+      const read = await repository.readWishes([iso2]);
+      show({ wishes: withWishesOf([iso2], read) });
+    },
+  );
 }
 
 export const clearJustEarned = () => useJournal.setState({ justEarned: null });
 
 export const useStatus = (iso2: string) =>
   useJournal(state => statusOf(state.statuses, iso2));
+
+export const useVisit = (iso2: string) =>
+  useJournal(state => state.visits.find(visit => visit.iso2 === iso2));

@@ -1,12 +1,23 @@
 // The countries picked to be stamped together, on the map or in the list.
 import { create } from 'zustand';
+import type { Precision } from '../domain/dates';
 
-/** `codes` is in the order of picking, and null outside the mode. */
-export const useSelection = create<{ codes: readonly string[] | null }>(() => ({
+interface Selection {
+  /** In the order of picking, and null outside the mode. */
+  codes: readonly string[] | null;
+  /** How closely the last trip was dated, when this one follows straight on. */
+  lastPrecision: Precision | null;
+}
+
+export const useSelection = create<Selection>(() => ({
   codes: null,
+  lastPrecision: null,
 }));
 
-export const startSelecting = () => useSelection.setState({ codes: [] });
+export const startSelecting = () =>
+  useSelection.setState({ codes: [], lastPrecision: null });
+export const selectNextTrip = (lastPrecision: Precision) =>
+  useSelection.setState({ codes: [], lastPrecision });
 export const stopSelecting = () => useSelection.setState({ codes: null });
 
 export function toggleSelected(iso2: string) {

@@ -15,7 +15,9 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CountryDetail: { iso2: string };
-  StampSheet: { iso2: string; stampId?: string };
+  /** `moveTo` is the country that MoveStamp chose for the stamp. */
+  StampSheet: { iso2: string; stampId?: string; moveTo?: string };
+  MoveStamp: { iso2: string; stampId: string };
   /** Stamps the countries of the selection. */
   TripSheet: undefined;
   AllStamps: { year?: string } | undefined;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Stamp } from '../../domain/stamp';
-import { formatDate } from '../../i18n/formatDate';
+import { formatVisit } from '../../i18n/formatDate';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface Props {
@@ -15,7 +15,7 @@ export function DeleteStampDialog({ stamp, ...actions }: Props) {
     <ConfirmDialog
       title={t('stamps.deleteTitle')}
       detail={t('stamps.deleteDetail', {
-        date: formatDate(t, stamp.visitDate),
+        date: formatVisit(t, stamp),
       })}
       confirmLabel={t('common.delete')}
       {...actions}

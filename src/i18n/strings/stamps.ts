@@ -17,6 +17,18 @@ export const stamps = {
     '{{year}}年{{month}}月',
   ],
   yearPattern: ['{{year}}', '{{year}}年', '{{year}}年'],
+  monthAlone: ['{{monthName}}', '{{month}}月', '{{month}}月'],
+  precision: ['Known to the', '記得多詳細', '精确到'],
+  day: ['Day', '日期', '日期'],
+  month: ['Month', '月份', '月份'],
+  year: ['Year', '年份', '年份'],
+  monthField: ['Month of visit', '造訪月份', '到访月份'],
+  yearField: ['Year of visit', '造訪年份', '到访年份'],
+  notAYear: [
+    'Enter the year in four digits',
+    '請輸入四位數的西元年',
+    '请输入四位数年份',
+  ],
   shortcuts: ['Shortcuts', '快速選取', '快捷选项'],
   useLastDate: [
     'Last used: {{date}}',
@@ -36,6 +48,23 @@ export const stamps = {
     '已從願望清單移至已造訪',
     '已从心愿单移至已去过',
   ],
+  earned: [
+    '{{visited}} of {{total}} countries · {{percent}}',
+    '已造訪 {{visited}} / {{total}} 個國家/地區 · {{percent}}',
+    '已去过 {{visited}} / {{total}} 个国家/地区 · {{percent}}',
+  ],
+  cannotClose: [
+    'This closes as soon as the save is done',
+    '儲存完成後就會自動關閉',
+    '保存完成后会自动关闭',
+  ],
+  move: ['Move to another country', '移至其他國家/地區', '移到其他国家/地区'],
+  willMove: [
+    'Saving moves this stamp from {{from}} to {{to}}.',
+    '儲存後，這個印章會從{{from}}移至{{to}}。',
+    '保存后，这枚印章将从{{from}}移到{{to}}。',
+  ],
+  movedTo: ['Stamp moved to {{to}}', '印章已移至{{to}}', '印章已移到{{to}}'],
   future: [
     "The date can't be later than today",
     '日期不能晚於今天',
@@ -54,7 +83,7 @@ export const stamps = {
   delete: ['Delete stamp', '刪除印章', '删除印章'],
   deleteTitle: ['Delete this stamp?', '要刪除這個印章嗎？', '删除这枚印章？'],
   deleteDetail: [
-    "The visit on {{date}} and its note can't be brought back.",
+    "This visit ({{date}}) and its note can't be brought back.",
     '{{date}}的造訪紀錄與備註將無法復原。',
     '{{date}}的到访记录和备注将无法恢复。',
   ],
@@ -78,8 +107,34 @@ export const trip = {
   ],
   selected: ['{{total}} selected', '已選取 {{total}} 個', '已选 {{total}} 个'],
   continue: ['Continue', '繼續', '继续'],
+  select: ['Select', '選取', '选择'],
+  selectLabel: [
+    'Select countries to stamp',
+    '選取要蓋章的國家/地區',
+    '选择要盖章的国家/地区',
+  ],
+  title: [
+    'Stamp {{total}} countries',
+    '為 {{total}} 個國家/地區蓋章',
+    '为 {{total}} 个国家/地区盖章',
+  ],
+  saveAndNext: [
+    'Save and add another trip',
+    '儲存並記錄下一趟',
+    '保存并添加下一次旅行',
+  ],
 } as const satisfies Phrases;
 
 export const journal = {
   title: ['All stamps', '所有印章', '全部印章'],
+  noneInYear: [
+    'No stamps in {{year}}',
+    '{{year}} 年沒有印章',
+    '{{year}} 年没有印章',
+  ],
+  openYear: [
+    "Opens this year's stamps",
+    '開啟這一年的印章',
+    '查看这一年的印章',
+  ],
 } as const satisfies Phrases;

@@ -4,7 +4,7 @@ import { SwipeToDelete } from '../../../components/common/SwipeToDelete';
 import { Chevron } from '../../../components/ui/Chevron';
 import { Row } from '../../../components/ui/Row';
 import type { Stamp } from '../../../domain/stamp';
-import { formatDate } from '../../../i18n/formatDate';
+import { formatVisit } from '../../../i18n/formatDate';
 
 interface Props {
   stamp: Stamp;
@@ -20,7 +20,7 @@ export const StampRow = memo(({ stamp, onEdit, onDelete }: Props) => {
       {swiping => (
         <Row
           testID="stamp"
-          title={formatDate(t, stamp.visitDate)}
+          title={formatVisit(t, stamp)}
           detail={stamp.note}
           trailing={<Chevron />}
           onPress={() => swiping || onEdit(stamp)}

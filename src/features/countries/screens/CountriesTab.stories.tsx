@@ -10,7 +10,11 @@ const meta = {
     filters: NO_FILTERS,
     statuses: SOME_STATUSES,
     onFilter: nothing,
-    onOpen: nothing,
+    selected: null,
+    onChoose: nothing,
+    onSelect: nothing,
+    onCancel: nothing,
+    onContinue: nothing,
   },
 } satisfies Meta<typeof CountriesTabView>;
 export default meta;
@@ -23,3 +27,7 @@ export const Visited: Story = {
 export const NoMatch: Story = {
   args: { filters: { ...NO_FILTERS, query: 'Japan', continent: 'EU' } },
 };
+export const NotACountry: Story = {
+  args: { filters: { ...NO_FILTERS, query: 'Greenland' } },
+};
+export const Selecting: Story = { args: { selected: ['AL', 'AD'] } };

@@ -9,7 +9,9 @@ const meta = {
   args: {
     country: getCountry('FR'),
     status: 'unexplored',
+    stampCount: 0,
     stamps: [],
+    onEndReached: nothing,
     onBack: nothing,
     onStamp: nothing,
     onWish: nothing,
@@ -26,7 +28,9 @@ export const Unexplored: Story = {};
 export const WishedWithALongName: Story = {
   args: { country: getCountry('VC'), status: 'wish' },
 };
-export const Visited: Story = { args: { status: 'visited', stamps: STAMPS } };
+export const Visited: Story = {
+  args: { status: 'visited', stampCount: 2, stamps: STAMPS },
+};
 export const Unreadable: Story = {
   args: { status: 'visited', stamps: undefined, onRetryLoad: nothing },
 };

@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeleteStampDialog } from '../../../components/common/DeleteStampDialog';
-import { reportFailure, showToast } from '../../../components/common/toast';
+import { reportFailure } from '../../../components/common/toast';
 import { getCountry } from '../../../domain/catalogue';
 import type { Stamp } from '../../../domain/stamp';
+import { deleteAndReport } from '../../../hooks/deleteAndReport';
 import { useStamps } from '../../../hooks/useStamps';
 import { startNewChat } from '../../../store/chats';
-import { deleteStamp, setWish, useStatus } from '../../../store/journal';
+import { setWish, useStatus, useVisit } from '../../../store/journal';
 import type { ScreenProps } from '../../../types/routes';
 import { CountryDetailView } from './CountryDetail.view';
 
@@ -15,9 +15,9 @@ export function CountryDetail({
   navigation,
 }: ScreenProps<'CountryDetail'>) {
   const { iso2 } = route.params;
-  const { t } = useTranslation();
   const status = useStatus(iso2);
-  const { stamps, retryLoad } = useStamps(iso2);
+  const stampCount = useVisit(iso2)?.stampCount ?? 0;
+  const { stamps, loadMore, retryLoad } = useStamps({ iso2 });
   const [toDelete, setToDelete] = useState<Stamp | null>(null);
   const edit = useCallback(
     (stamp: Stamp) =>
@@ -25,19 +25,14 @@ export function CountryDetail({
     [navigation, iso2],
   );
 
-  async function confirmDelete(stamp: Stamp) {
-    setToDelete(null);
-    if (await reportFailure(deleteStamp(stamp))) {
-      showToast(t('stamps.deleted'));
-    }
-  }
-
   return (
     <>
       <CountryDetailView
         country={getCountry(iso2)}
         status={status}
+        stampCount={stampCount}
         stamps={stamps}
+        onEndReached={loadMore}
         onRetryLoad={retryLoad}
         onBack={navigation.goBack}
         onStamp={() => navigation.navigate('StampSheet', { iso2 })}
@@ -55,7 +50,10 @@ export function CountryDetail({
       {toDelete && (
         <DeleteStampDialog
           stamp={toDelete}
-          onConfirm={() => confirmDelete(toDelete)}
+          onConfirm={() => {
+            setToDelete(null);
+            void deleteAndReport(toDelete);
+          }}
           onCancel={() => setToDelete(null)}
         />
       )}

@@ -23,8 +23,10 @@ import { styles } from './CountryDetail.styles';
 interface Props {
   country: Country;
   status: CountryStatus;
+  stampCount: number;
   /** Undefined while they load. */
   stamps: Stamp[] | undefined;
+  onEndReached: () => void;
   onRetryLoad?: () => void;
   onBack: () => void;
   onStamp: () => void;
@@ -61,7 +63,7 @@ export function CountryDetailView(props: Props) {
           onPress={props.onShowOnMap}
         />
       </ButtonPair>
-      <SectionTitle title={t('stamps.title')} count={stamps?.length} />
+      <SectionTitle title={t('stamps.title')} count={props.stampCount} />
       {props.onRetryLoad && <LoadFailed onRetry={props.onRetryLoad} />}
       {status !== 'visited' && (
         <EmptyState
@@ -78,6 +80,8 @@ export function CountryDetailView(props: Props) {
         testID="stamp-list"
         data={stamps}
         keyExtractor={stamp => stamp.id}
+        onEndReached={props.onEndReached}
+        onEndReachedThreshold={3}
         ListHeaderComponent={header}
         renderItem={({ item }) => (
           <StampRow

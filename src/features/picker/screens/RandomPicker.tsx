@@ -17,7 +17,7 @@ export function RandomPicker({ navigation }: ScreenProps<'RandomPicker'>) {
       onOptions={changes => reportFailure(updateSettings(changes))}
       onPickAgain={pickAgain}
       onWish={(iso2, wished) => reportFailure(setWish(iso2, wished))}
-      onDetails={iso2 => navigation.replace('CountryDetail', { iso2 })}
+      onDetails={iso2 => navigation.navigate('CountryDetail', { iso2 })}
       onClose={navigation.goBack}
     />
   );

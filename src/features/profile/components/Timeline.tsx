@@ -2,12 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
+import { Chevron } from '../../../components/ui/Chevron';
 import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
 import { getCountry } from '../../../domain/catalogue';
 import { nameIn } from '../../../domain/language';
 import { buildTimeline, type Visit } from '../../../domain/timeline';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { space } from '../../../theme/measures';
+import { size, space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
 
 interface Props {
@@ -15,28 +17,37 @@ interface Props {
   onOpenYear?: (year: string) => void;
 }
 
-export const Timeline = memo(({ visits }: Props) => {
+export const Timeline = memo(({ visits, onOpenYear }: Props) => {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
   return (
     <Card style={styles.card}>
       {buildTimeline(visits).map(({ year, countries }) => (
-        <View key={year} accessible testID="timeline-year" style={styles.year}>
-          <View style={styles.heading}>
-            <Text variant="rowTitle" color="primary">
-              {year}
-            </Text>
-            <Text variant="label">
-              {t('profile.newCountries', { count: countries.length })}
+        <Touchable
+          key={year}
+          testID="timeline-year"
+          accessibilityHint={t('journal.openYear')}
+          onPress={() => onOpenYear?.(year)}
+          style={styles.year}
+        >
+          <View style={styles.texts}>
+            <View style={styles.heading}>
+              <Text variant="rowTitle" color="primary">
+                {year}
+              </Text>
+              <Text variant="label">
+                {t('profile.newCountries', { count: countries.length })}
+              </Text>
+            </View>
+            <Text variant="detail" color="textSecondary">
+              {countries
+                .map(iso2 => nameIn(getCountry(iso2), language))
+                .join(t('common.listSeparator'))}
             </Text>
           </View>
-          <Text variant="detail" color="textSecondary">
-            {countries
-              .map(iso2 => nameIn(getCountry(iso2), language))
-              .join(t('common.listSeparator'))}
-          </Text>
-        </View>
+          <Chevron />
+        </Touchable>
       ))}
     </Card>
   );
@@ -44,7 +55,12 @@ export const Timeline = memo(({ visits }: Props) => {
 
 const useStyles = themedStyles(palette => ({
   card: { gap: 14 },
+  texts: { flex: 1 },
   year: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
     paddingLeft: 12,
     borderLeftWidth: 3,
     borderLeftColor: palette.primary,

@@ -2,7 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Text } from '../../../components/ui/Text';
@@ -18,7 +18,8 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { usePalette, useScheme } from '../../../theme/ThemeProvider';
 import type { DateFieldProps } from './dateFieldProps';
 
-export function DateField({ label, date, invalid, onChange }: DateFieldProps) {
+export function DateField(props: DateFieldProps) {
+ const { label, date, invalid, autoFocus, onChange } = props;
   const { t } = useTranslation();
   const field = useFieldStyles();
   const palette = usePalette();
@@ -30,6 +31,8 @@ export function DateField({ label, date, invalid, onChange }: DateFieldProps) {
   // There is no maximum: a future date is explained, not hidden.
   const options = {
     mode: 'date' as const,
+    // Wheels reach a trip of twenty years ago sooner than a calendar does.
+    display: 'spinner' as const,
     timeZoneName: 'UTC',
     value: toPickerInstant(date),
     minimumDate: toPickerInstant(EARLIEST_DATE),
@@ -50,6 +53,9 @@ export function DateField({ label, date, invalid, onChange }: DateFieldProps) {
     }
   }
 
+  const onShow = useEffectEvent(() => autoFocus && openPicker());
+  useEffect(() => void onShow(), []);
+
   return (
     <>
       <Touchable
@@ -62,11 +68,9 @@ export function DateField({ label, date, invalid, onChange }: DateFieldProps) {
         <Calendar size={20} strokeWidth={1.8} color={palette.textSecondary} />
       </Touchable>
       {wheelsOpen && (
-        // Wheels reach a trip of twenty years ago sooner than a calendar does.
         <DateTimePicker
           {...options}
           testID="date-picker"
-          display="spinner"
           locale={language}
           themeVariant={scheme}
           style={styles.wheels}

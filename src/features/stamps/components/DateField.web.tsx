@@ -3,7 +3,8 @@ import { fontFamily, radius, size, typeScale } from '../../../theme/measures';
 import { usePalette } from '../../../theme/ThemeProvider';
 import type { DateFieldProps } from './dateFieldProps';
 
-export function DateField({ label, date, invalid, onChange }: DateFieldProps) {
+export function DateField(props: DateFieldProps) {
+ const { label, date, invalid, autoFocus, onChange } = props;
   const palette = usePalette();
   const style = {
     boxSizing: 'border-box',
@@ -22,6 +23,7 @@ export function DateField({ label, date, invalid, onChange }: DateFieldProps) {
       type="date"
       aria-label={label}
       aria-invalid={invalid}
+      autoFocus={autoFocus}
       min={EARLIEST_DATE}
       // Holds the year to four digits. A future date is explained, not hidden.
       max="9999-12-31"

@@ -3,5 +3,7 @@ export interface DateFieldProps {
   /** YYYY-MM-DD. In a browser it is empty while half typed. */
   date: string;
   invalid: boolean;
+  /** Ready for a date as soon as it is shown. */
+  autoFocus: boolean;
   onChange: (date: string) => void;
 }

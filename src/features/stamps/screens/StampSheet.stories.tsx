@@ -1,22 +1,27 @@
 import type { Meta, StoryObj } from '@storybook/react-vite';
 import { nothing } from '../../../../test-support/storyData';
-import { getCountry } from '../../../domain/catalogue';
+import type { Precision } from '../../../domain/dates';
 import { checkStamp } from '../../../domain/stamp';
 import { StampSheetView } from './StampSheet.view';
 
-const filledWith = (visitDate: string, note = '') => ({
-  fields: { visitDate, note },
-  check: checkStamp({ visitDate, note }, '2025-01-01'),
-});
+function filledWith(
+  visitDate: string,
+  note = '',
+  precision: Precision = 'day',
+) {
+  const fields = { visitDate, precision, note };
+  return { fields, check: checkStamp(fields, '2025-01-01') };
+}
+const editing = { from: 'FR', onMove: nothing, onDelete: nothing };
 
 const meta = {
   title: 'StampSheet',
   component: StampSheetView,
   args: {
     ...filledWith('2025-01-01'),
-    country: getCountry('FR'),
+    codes: ['FR'],
     busy: false,
-    lastSavedDate: '2023-05-14',
+    lastAdded: { visitDate: '2023-05-14', precision: 'day' },
     onChange: nothing,
     onSave: nothing,
     onClose: nothing,
@@ -29,8 +34,7 @@ export const New: Story = {};
 export const Editing: Story = {
   args: {
     ...filledWith('2023-05-14', 'First time in Paris'),
-    lastSavedDate: null,
-    onDelete: nothing,
+    editing,
   },
 };
 export const FutureDate: Story = { args: { ...filledWith('2025-01-02') } };
@@ -38,3 +42,11 @@ export const NoteTooLong: Story = {
   args: { ...filledWith('2025-01-01', 'Paris '.repeat(50)) },
 };
 export const Saving: Story = { args: { busy: true } };
+export const Moving: Story = { args: { codes: ['MC'], editing } };
+export const TripInAMonth: Story = {
+  args: {
+    ...filledWith('2004-07-01', '', 'month'),
+    codes: ['FR', 'BE', 'NL', 'DE', 'CZ', 'AT', 'CH', 'IT'],
+    onSaveAndNext: nothing,
+  },
+};

@@ -1,63 +1,92 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
+import uuid from 'react-native-uuid';
 import { DeleteStampDialog } from '../../../components/common/DeleteStampDialog';
+import { LoadFailed } from '../../../components/common/LoadFailed';
+import { Sheet } from '../../../components/common/Sheet';
 import { getCountry } from '../../../domain/catalogue';
-import { useJournal } from '../../../store/journal';
+import { nameIn } from '../../../domain/language';
+import type { Stamp } from '../../../domain/stamp';
+import { deleteAndReport } from '../../../hooks/deleteAndReport';
+import { useStamps } from '../../../hooks/useStamps';
+import { useLanguage } from '../../../i18n/useLanguage';
 import type { ScreenProps } from '../../../types/routes';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { DiscardDialog } from '../components/DiscardDialog';
+import { useSheetExit } from '../hooks/useSheetExit';
 import { useStampForm } from '../hooks/useStampForm';
+import { saveAndReport } from '../utils/saveAndReport';
 import { StampSheetView } from './StampSheet.view';
 
-export function StampSheet({ route, navigation }: ScreenProps<'StampSheet'>) {
-  const { iso2, stampId } = route.params;
-  const { t } = useTranslation();
-  // As they were when the sheet opened: its own save must not change it while it closes.
-  const [{ stamp, lastSavedDate }] = useState(() => {
-    const journal = useJournal.getState();
-    return {
-      stamp: journal.stampsByCountry[iso2]?.find(each => each.id === stampId),
-      lastSavedDate: journal.lastSavedDate,
-    };
-  });
-  const close = useCallback(() => navigation.goBack(), [navigation]);
-  const form = useStampForm(iso2, stamp);
-  const leaving = useLeaveGuard(form.hasEdits);
-  // Closing waits a render, for the leave guard to stand down.
-  useEffect(
-    () => (form.finished ? close() : undefined),
-    [form.finished, close],
+type Props = ScreenProps<'StampSheet'>;
+
+export function StampSheet(props: Props) {
+  return props.route.params.stampId ? (
+    <StoredStampSheet {...props} />
+  ) : (
+    <OneStampSheet {...props} />
   );
+}
+
+function StoredStampSheet(props: Props) {
+  const { t } = useTranslation();
+  const { stamps, retryLoad } = useStamps({ id: props.route.params.stampId });
+  if (stamps) {
+    return <OneStampSheet {...props} stamp={stamps[0]} />;
+  }
+  return (
+    retryLoad && (
+      <Sheet title={t('stamps.edit')} onClose={props.navigation.goBack}>
+        <LoadFailed onRetry={retryLoad} />
+      </Sheet>
+    )
+  );
+}
+
+function OneStampSheet({ route, navigation, stamp }: Props & { stamp?: Stamp }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  // As it was when the sheet opened: its own write must not change it while it closes.
+  const [stored] = useState(stamp);
+  const [id] = useState(() => stored?.id ?? uuid.v4());
+  const from = stored?.countryIso2 ?? route.params.iso2;
+  const countryIso2 = route.params.moveTo ?? from;
+  const moving = countryIso2 !== from;
+  const { hasEdits, ...form } = useStampForm(stored);
+  const { busy, closeAfter, discarding } = useSheetExit(hasEdits || moving);
   const [deleting, setDeleting] = useState(false);
+
+  const save = () =>
+    saveAndReport([{ id, countryIso2 }], form.fields, {
+      stored,
+      toast: moving
+        ? t('stamps.movedTo', { to: nameIn(getCountry(countryIso2), language) })
+        : undefined,
+    });
 
   return (
     <>
       <StampSheetView
-        country={getCountry(iso2)}
-        fields={form.fields}
-        check={form.check}
-        busy={form.busy}
-        lastSavedDate={stamp ? null : lastSavedDate}
-        onChange={form.change}
-        onSave={form.save}
-        onDelete={stamp && (() => setDeleting(true))}
-        onClose={close}
+        {...form}
+        codes={[countryIso2]}
+        busy={busy}
+        editing={
+          stored && {
+            from,
+            onMove: () =>
+              navigation.navigate('MoveStamp', { iso2: from, stampId: id }),
+            onDelete: () => setDeleting(true),
+          }
+        }
+        onSave={() => closeAfter(save)}
+        onClose={navigation.goBack}
       />
-      {leaving && (
-        <ConfirmDialog
-          title={t('stamps.discardTitle')}
-          detail={t('stamps.discardDetail')}
-          confirmLabel={t('stamps.discard')}
-          cancelLabel={t('stamps.keepEditing')}
-          {...leaving}
-        />
-      )}
-      {stamp && deleting && (
+      {discarding && <DiscardDialog {...discarding} />}
+      {stored && deleting && (
         <DeleteStampDialog
-          stamp={stamp}
+          stamp={stored}
           onConfirm={() => {
             setDeleting(false);
-            void form.remove(stamp);
+            void closeAfter(() => deleteAndReport(stored));
           }}
           onCancel={() => setDeleting(false)}
         />

@@ -1,97 +1,127 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { LengthCounter } from '../../../components/common/LengthCounter';
 import { Sheet } from '../../../components/common/Sheet';
 import { Button } from '../../../components/ui/Button';
-import { Chip } from '../../../components/ui/Chip';
-import { ChipRow } from '../../../components/ui/ChipRow';
 import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
-import type { Country } from '../../../domain/catalogue';
+import { getCountry } from '../../../domain/catalogue';
+import type { VisitDate } from '../../../domain/dates';
 import { nameIn } from '../../../domain/language';
 import {
   NOTE_LIMIT,
   type checkStamp,
   type StampFields,
 } from '../../../domain/stamp';
-import { formatDate } from '../../../i18n/formatDate';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { DateField } from '../components/DateField';
+import { VisitDateField } from '../components/VisitDateField';
 import { styles } from './StampSheet.styles';
 
 interface Props {
-  country: Country;
+  /** The countries that saving stamps. */
+  codes: readonly string[];
   fields: StampFields;
   check: ReturnType<typeof checkStamp>;
+  lastAdded: VisitDate | null;
+  focusDate?: boolean;
+  /** A write is under way, and would miss anything typed now. */
   busy: boolean;
-  lastSavedDate: string | null;
+  /** Given for a stamp that exists. `from` is the country that has it. */
+  editing?: { from: string; onMove: () => void; onDelete: () => void };
   onChange: (changes: Partial<StampFields>) => void;
   onSave: () => void;
-  /** Given when editing. */
-  onDelete?: () => void;
+  /** Given for a trip. */
+  onSaveAndNext?: () => void;
   onClose: () => void;
 }
 
 export function StampSheetView(props: Props) {
-  const { country, fields, check, lastSavedDate, onChange, onDelete } = props;
+  const { codes, fields, check, busy, editing, onSaveAndNext } = props;
   const { t } = useTranslation();
-  const [initial] = useState(fields);
+  const language = useLanguage();
+  const [initialNote] = useState(fields.note);
+  const nameOf = (iso2: string) => nameIn(getCountry(iso2), language);
+  const names = codes.map(nameOf).join(t('common.listSeparator'));
+  const change: Props['onChange'] = changes => busy || props.onChange(changes);
+  const cannotSave = !check.valid || busy;
+
   return (
     <Sheet
-      title={`${t(onDelete ? 'stamps.edit' : 'stamps.add')} · ${nameIn(country, useLanguage())}`}
+      title={
+        codes.length > 1
+          ? t('trip.title', { total: codes.length })
+          : `${t(editing ? 'stamps.edit' : 'stamps.add')} · ${names}`
+      }
       onClose={props.onClose}
       footer={
-        <Button
-          label={t('stamps.save')}
-          disabled={!check.valid || props.busy}
-          onPress={props.onSave}
-        />
+        <View style={styles.footer}>
+          <Button
+            label={t('stamps.save')}
+            disabled={cannotSave}
+            onPress={props.onSave}
+          />
+          {onSaveAndNext && (
+            <Button
+              kind="outline"
+              label={t('trip.saveAndNext')}
+              disabled={cannotSave}
+              onPress={onSaveAndNext}
+            />
+          )}
+        </View>
       }
     >
-      <Text variant="label">{t('stamps.date')}</Text>
-      <DateField
-        label={t('stamps.date')}
-        date={fields.visitDate}
-        invalid={check.dateProblem !== null}
-        onChange={visitDate => onChange({ visitDate })}
-      />
-      {check.dateProblem && (
-        <Text role="alert" variant="detail" color="danger">
-          {t(`stamps.${check.dateProblem}`)}
+      {codes.length > 1 && (
+        <Text testID="trip-countries" variant="detail" color="textSecondary">
+          {names}
         </Text>
       )}
-      {lastSavedDate && lastSavedDate !== initial.visitDate && (
-        <ChipRow wrap label={t('stamps.shortcuts')}>
-          <Chip
-            label={t('stamps.useLastDate', {
-              date: formatDate(t, lastSavedDate),
-            })}
-            selected={fields.visitDate === lastSavedDate}
-            onPress={() => onChange({ visitDate: lastSavedDate })}
-          />
-        </ChipRow>
+      {editing && editing.from !== codes[0] && (
+        <Text role="status" variant="detail" color="primary">
+          {t('stamps.willMove', { from: nameOf(editing.from), to: names })}
+        </Text>
       )}
+      <VisitDateField
+        value={fields}
+        problem={check.dateProblem}
+        lastAdded={props.lastAdded}
+        autoFocus={props.focusDate}
+        onChange={change}
+      />
       <Text variant="label" style={styles.noteLabel}>
         {t('stamps.note')}
       </Text>
       <TextField
         multiline
+        readOnly={busy}
         label={t('stamps.note')}
         placeholder={t('stamps.notePlaceholder')}
-        defaultValue={initial.note}
+        defaultValue={initialNote}
         invalid={check.noteLength > NOTE_LIMIT}
-        onChangeText={note => onChange({ note })}
+        onChangeText={note => props.onChange({ note })}
         style={styles.note}
       />
       <LengthCounter length={check.noteLength} limit={NOTE_LIMIT} />
-      {onDelete && (
-        <Button
-          kind="dangerOutline"
-          icon={Trash2}
-          label={t('stamps.delete')}
-          onPress={onDelete}
-        />
+      {editing && (
+        <>
+          <Button
+            kind="outline"
+            icon={ArrowRightLeft}
+            label={t('stamps.move')}
+            disabled={busy}
+            onPress={editing.onMove}
+          />
+          <Button
+            kind="dangerOutline"
+            icon={Trash2}
+            label={t('stamps.delete')}
+            disabled={busy}
+            onPress={editing.onDelete}
+          />
+        </>
       )}
     </Sheet>
   );

@@ -10,7 +10,12 @@ import { StatsTabView } from './StatsTab.view';
 const meta = {
   title: 'StatsTab',
   component: StatsTabView,
-  args: { statuses: NO_STATUSES, stampCount: 0, onBrowse: nothing },
+  args: {
+    statuses: NO_STATUSES,
+    stampCount: 0,
+    onShowCountries: nothing,
+    onShowStamps: nothing,
+  },
 } satisfies Meta<typeof StatsTabView>;
 export default meta;
 type Story = StoryObj<typeof meta>;

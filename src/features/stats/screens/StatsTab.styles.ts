@@ -1,4 +1,4 @@
-import { radius, space } from '../../../theme/measures';
+import { radius, size, space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
 
 export const useStyles = themedStyles(palette => ({
@@ -10,14 +10,15 @@ export const useStyles = themedStyles(palette => ({
     columnGap: space.sheet,
     rowGap: space.m,
   },
-  counts: { flexGrow: 1, maxWidth: '100%', gap: 14 },
+  counts: { flexGrow: 1, maxWidth: '100%' },
+  target: { minHeight: size.target },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.s,
   },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
   map: {
     overflow: 'hidden',
     borderWidth: 1,
@@ -25,6 +26,6 @@ export const useStyles = themedStyles(palette => ({
     borderRadius: radius.card,
     backgroundColor: palette.mapSea,
   },
-  continents: { gap: 12 },
-  continent: { gap: 6 },
+  continents: { paddingVertical: space.s },
+  continent: { justifyContent: 'center', gap: 6, paddingVertical: space.xs },
 }));

@@ -1,0 +1,1 @@
+export { AllStamps } from './screens/AllStamps';
