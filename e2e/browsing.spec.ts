@@ -78,9 +78,41 @@ test('check 8: with all of Oceania stamped, the picker says so', async ({
   await button(sheet, 'South America').tap();
   await button(sheet, 'Add to wish list').tap();
   await button(sheet, 'Details').tap();
-  await expect(page.getByTestId('country-card')).toContainText(
-    'South AmericaWish',
-  );
+  await expect(
+    page.getByTestId('country-card').filter({ visible: true }),
+  ).toContainText('South AmericaWish');
+});
+
+test("Surprise me, Details and the browser's Back keep the suggestion", async ({
+  page,
+}) => {
+  await page.goto('/map');
+  await button(page, 'Surprise me').tap();
+  const card = page.getByRole('dialog').getByTestId('country-card');
+  const suggestion = await card.textContent();
+  await button(page, 'Details').tap();
+  await expect(button(page, 'Stamp visit')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'Pick again')).toBeEnabled();
+  await expect(card).toHaveText(suggestion);
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  for (const [tab, top] of [
+    ['Countries', 'country-AF'],
+    ['Stats', 'world-percent'],
+  ]) {
+    test(`tapping ${tab} again scrolls it to its top`, async ({ page }) => {
+      await page.goto(`/${tab.toLowerCase()}`);
+      await page.getByTestId(top).hover();
+      await page.mouse.wheel(0, 900);
+      await expect(page.getByTestId(top)).not.toBeInViewport();
+      await openTab(page, tab);
+      await expect(page.getByTestId(top)).toBeInViewport();
+    });
+  }
 });
 
 test('reduced motion skips the spin', async ({ page }) => {

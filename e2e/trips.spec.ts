@@ -1,0 +1,95 @@
+import { getCountry } from '../src/domain/catalogue';
+import {
+  button,
+  expect,
+  expectStats,
+  openTab,
+  openWith,
+  shown,
+  test,
+} from './support/app';
+import {
+  countTaps,
+  enterTrips,
+  HISTORY,
+  INTERRAIL,
+  typeInto,
+} from './support/history';
+
+/** From launch, through the list and its search. */
+async function tapsToEnter(page, history) {
+  const taps = await countTaps(page);
+  await page.goto('/');
+  await openTab(page, 'Countries');
+  await button(page, 'Select countries to stamp').tap();
+  await enterTrips(page, history, async iso2 => {
+    const search = page.getByLabel('Search countries');
+    await typeInto(search, getCountry(iso2).names.en);
+    await page.getByTestId(`country-${iso2}`).tap();
+  });
+  const count = await taps();
+  test.info().annotations.push({ type: 'taps', description: `${count}` });
+  return count;
+}
+
+test('an eight-country trip takes at most 13 taps', async ({ page }) => {
+  expect(await tapsToEnter(page, [INTERRAIL])).toBeLessThanOrEqual(13);
+  await expect(page.getByRole('alert')).toHaveText('Stamped!');
+  await expect(shown(page, '8 of 199 countries · 4.0%')).toBeVisible();
+  await openTab(page, 'Profile');
+  await expect(page.getByTestId('recent-stamp')).toHaveText(
+    Array(8).fill(/2 Aug 2019/),
+  );
+});
+
+test('42 countries, with 46 stamps on 24 dates, take at most 130 taps', async ({
+  page,
+}) => {
+  test.slow();
+  expect(HISTORY).toHaveLength(24);
+  expect(await tapsToEnter(page, HISTORY)).toBeLessThanOrEqual(130);
+  await expectStats(page, '21.1%', 42, 0);
+  await expect(page.getByTestId('count-stamps')).toHaveText('46');
+
+  await page.getByTestId('count-stamps').tap();
+  for (const [year, stamps] of [
+    ['2023', [/Spain14 May 2023/, /Italy14 May 2023/]],
+    ['2013', [/IndiaNov 2013/]],
+    ['1998', [/France1998/]],
+  ]) {
+    await button(page, year).tap();
+    await expect(page.getByTestId('journal-stamp')).toHaveText(stamps);
+  }
+});
+
+test("a stamp is moved, and the browser's history holds no trace of the chooser", async ({
+  page,
+}) => {
+  await openWith(
+    page,
+    { stamps: [['AU', '2019-08-02', 'Wien']] },
+    '/country/AU',
+  );
+  await page.getByTestId('stamp').tap();
+  await page.getByLabel('Note').fill('Vienna');
+  await button(page, 'Move to another country').tap();
+  await page.goBack();
+  await button(page, 'Move to another country').tap();
+  await page.getByLabel('Search countries').fill('austria');
+  await page.getByTestId('country-AT').tap();
+  await button(page, 'Save').tap();
+  await expect(page.getByRole('alert')).toHaveText('Stamp moved to Austria');
+  await expect(page).toHaveURL('/country/AU');
+  await page.goto('/country/AT');
+  await expect(page.getByTestId('stamp')).toHaveText('2 Aug 2019Vienna');
+});
+
+test("the browser's Forward does not reopen a trip that was saved", async ({
+  page,
+}) => {
+  await tapsToEnter(page, [['2004', ['JP']]]);
+  await expect(page).toHaveURL('/countries');
+  await page.goForward();
+  await expect(page).toHaveURL('/countries');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
