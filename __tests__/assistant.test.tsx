@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { screen } from '@testing-library/react-native';
 import {
+  allInOrder,
   button,
   changeDevice,
   launchApp,
@@ -42,6 +43,17 @@ function holdReply() {
 async function reopen() {
   await restartApp();
   await openTab('Assistant');
+}
+
+async function choose(selector, iso2) {
+  await press(selector);
+  await type('Search countries', iso2);
+  await press(screen.getByTestId(`country-${iso2}`));
+}
+
+async function openChat(place) {
+  await press('History');
+  await press(allInOrder('chat')[place]);
 }
 
 beforeEach(async () => {
@@ -146,7 +158,7 @@ test('"Ask assistant" starts a chat about that country', async () => {
   });
 });
 
-test('the last 10 messages go, with the new one and without failed ones', async () => {
+test('the last 10 messages go, as the traveller sees them, failed ones too', async () => {
   for (const n of [1, 2, 3, 4, 5, 6, 7]) {
     await changeDevice({ relayMode: n === 6 ? 'refusal' : 'instant' });
     await ask(`Q${n}`);
@@ -154,7 +166,7 @@ test('the last 10 messages go, with the new one and without failed ones', async 
   expect(lastRequest()).toMatchObject({ country: null, topic: null });
   expect(
     lastRequest().messages.map(m => (m.role === 'user' ? m.text : 'A')),
-  ).toEqual(['A', 'Q2', 'A', 'Q3', 'A', 'Q4', 'A', 'Q5', 'A', 'Q7']);
+  ).toEqual(['Q2', 'A', 'Q3', 'A', 'Q4', 'A', 'Q5', 'A', 'Q6', 'Q7']);
 });
 
 test('a message left sending by a closed app has failed', async () => {
@@ -236,13 +248,13 @@ describe('the hourly limit', () => {
     await changeDevice({ relayMode: 'refusal' });
     await ask('Hello');
     jest.setSystemTime(Date.now() + 600_000);
-    for (let retries = 0; retries < 19; retries++) {
-      await press('Retry');
+    await changeDevice({ relayMode: 'instant' });
+    for (let more = 0; more < 19; more++) {
+      await ask('Again');
     }
   });
 
-  test('counts retries, outlasts the chat and a restart, and slides', async () => {
-    expect(button('Retry')).toBeDisabled();
+  test('outlasts the chat and a restart, and slides', async () => {
     await press('History');
     await press('Delete chat: Hello');
     await press('Delete');
@@ -268,6 +280,189 @@ describe('the hourly limit', () => {
     expect(screen.getByRole('timer')).toHaveTextContent(/60:00|59:59/);
     jest.setSystemTime(Date.now() + HOUR);
     await reopen();
-    expect(button('Retry')).toBeEnabled();
+    await type('Message', 'The 21st');
+    expect(button('Send')).toBeEnabled();
   });
+});
+
+test('retries use none of the 20 messages, and the 20th can be retried', async () => {
+  await changeDevice({ relayMode: 'network' });
+  await ask('Hello');
+  for (let retries = 0; retries < 3; retries++) {
+    await press('Retry');
+  }
+  expect(disk.run('SELECT * FROM sends')).toHaveLength(1);
+
+  for (let more = 0; more < 19; more++) {
+    disk.run('INSERT INTO sends VALUES (?)', new Date().toISOString());
+  }
+  await changeDevice({ relayMode: 'instant' });
+  await reopen();
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+  await press('Retry');
+  expect(replies()).toHaveLength(1);
+});
+
+test("a relay's 429 shows its countdown, and Retry waits for it", async () => {
+  fetch.mockResolvedValueOnce(
+    new Response('{"error":"Daily limit"}', {
+      status: 429,
+      headers: { 'Retry-After': '7265' },
+    }),
+  );
+  await ask('Hello');
+  expect(screen.getByRole('timer')).toHaveTextContent(
+    'The assistant has reached its limit. Try again in 2:01:05',
+  );
+  await type('Message', 'Still there?');
+  expect(button('Retry')).toBeDisabled();
+  expect(button('Send')).toBeDisabled();
+
+  jest.setSystemTime(Date.now() + 7_264_000);
+  await wait(1000);
+  expect(screen.queryByRole('timer')).toBeNull();
+  await press('Retry');
+  expect(replies()).toHaveLength(1);
+});
+
+describe("a question's country and topic", () => {
+  const PERU = 'Best time to visit Peru?';
+  beforeEach(async () => {
+    await changeDevice({ relayMode: 'refusal' });
+    await choose('Choose a country', 'PE');
+    await press('Best time');
+    await press(PERU);
+  });
+
+  test.each([
+    ['a restart', reopen],
+    [
+      'clearing the country and choosing another topic',
+      async () => {
+        await press('Clear country');
+        await press('Visa');
+      },
+    ],
+    [
+      'asking about Japan',
+      async () => {
+        await choose('Peru', 'JP');
+        await ask('And Japan?');
+        await openChat(1);
+      },
+    ],
+  ])('are what Retry sends after %s', async (_after, meanwhile) => {
+    const first = lastRequest();
+    await meanwhile();
+    fetch.mockClear();
+    await press('Retry');
+    expect(first).toMatchObject({ country: 'Peru', topic: 'bestTime' });
+    expect(lastRequest()).toEqual(first);
+  });
+
+  test('the topic is for that question alone, and the country stays', async () => {
+    expect(button('Best time')).not.toBeSelected();
+    await ask('And the food?');
+    expect(lastRequest()).toMatchObject({
+      country: 'Peru',
+      topic: null,
+      messages: [{ text: PERU }, { text: 'And the food?' }],
+    });
+  });
+
+  test('another country starts a new chat, even after clearing this one', async () => {
+    await press('Clear country');
+    await ask('Anywhere else?');
+    await choose('Choose a country', 'JP');
+    expect(questions()).toEqual([]);
+    await ask('And Japan?');
+    await press('History');
+    expect(textsOfAll('chat')).toEqual([
+      expect.stringMatching(/^And Japan\? Japan/),
+      expect.stringMatching(/^Best time to visit Peru\? Peru/),
+    ]);
+  });
+
+  test('the same country goes on with the chat', async () => {
+    await choose('Peru', 'PE');
+    expect(questions()).toEqual([PERU]);
+  });
+
+  test.each([
+    ['chat', () => press('New chat')],
+    ['country', () => choose('Peru', 'JP')],
+  ])(
+    'a half-typed question stays behind in a change of %s',
+    async (_of, leave) => {
+      await type('Message', 'Half a th');
+      await leave();
+      expect(button('Send')).toBeDisabled();
+      expect(screen.queryByDisplayValue('Half a th')).toBeNull();
+      await openChat(0);
+      expect(screen.getByDisplayValue('Half a th')).toBeOnTheScreen();
+    },
+  );
+});
+
+test('a question typed before its country is chosen is kept', async () => {
+  await type('Message', 'Is it safe?');
+  await choose('Choose a country', 'PE');
+  await press('Send');
+  expect(lastRequest()).toMatchObject({
+    country: 'Peru',
+    messages: [{ text: 'Is it safe?' }],
+  });
+});
+
+test('a reply that cannot be stored says so, and Retry stores it without asking again', async () => {
+  const answer = holdReply();
+  await ask('Hello');
+  disk.failing = /INTO messages/;
+  await answer();
+  // The toast, and the line beside Retry.
+  expect(screen.getAllByText("Couldn't save — try again")).toHaveLength(2);
+  expect(screen.queryByText(FAILED)).toBeNull();
+
+  disk.failing = null;
+  await press('Retry');
+  expect(screen.getByText('<b>Late</b> reply')).toBeOnTheScreen();
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test('questions sent during an 11 s write are each stored, counted and answered', async () => {
+  let release;
+  disk.holdCommit = new Promise(resolve => (release = resolve));
+  await ask('First');
+  await wait(11_000);
+  expect(screen.queryByText(/Couldn't save/)).toBeNull();
+  await press('New chat');
+  await ask('Second');
+  await type('Message', 'Third');
+  release();
+  await wait();
+  await press('Send');
+
+  expect(
+    disk.run(
+      "SELECT text FROM messages WHERE role = 'user' AND status = 'sent'",
+    ),
+  ).toEqual([{ text: 'First' }, { text: 'Second' }, { text: 'Third' }]);
+  expect(disk.run('SELECT * FROM sends')).toHaveLength(3);
+  await openChat(1);
+  expect(button('Send')).toBeDisabled();
+});
+
+test('stored rows that it does not know are skipped, and kept', async () => {
+  await ask('From a newer app');
+  await press('New chat');
+  await ask('Hello');
+  disk.run("UPDATE conversations SET countryIso2 = 'XJ' WHERE seq = 1");
+  disk.run("UPDATE messages SET role = 'tool' WHERE role = 'assistant'");
+  disk.run("UPDATE sends SET sentAt = 'soon'");
+  await reopen();
+  expect([questions(), replies()]).toEqual([['Hello'], []]);
+  await ask('More');
+  await press('History');
+  expect(textsOfAll('chat')).toHaveLength(1);
+  expect(disk.run('SELECT id FROM messages')).toHaveLength(6);
 });

@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { MESSAGE_LIMIT } from '../domain/chat';
 import { shorten, tidy } from '../domain/text';
 import { ASSISTANT_PATH, type AssistantRequest, type Reply } from './contract';
@@ -7,6 +8,22 @@ const REPLY_TIMEOUT_MS = 30_000;
 export interface AssistantClient {
   /** Rejects on a timeout, a refusal or a network failure. */
   send(request: AssistantRequest): Promise<Reply>;
+}
+
+/** A refusal that says when to ask again. */
+export class RelayLimited extends Error {
+  constructor(readonly seconds: number) {
+    super(`The relay asks for a wait of ${seconds} s`);
+  }
+}
+
+/** The relay gives seconds, and a day at most. A proxy before it may give a date. */
+function secondsToRetry({ headers }: Response) {
+  const value = headers.get('Retry-After') ?? '';
+  const seconds = /^\d+$/.test(value)
+    ? Number(value)
+    : (Date.parse(value) - Date.now()) / 1000;
+  return Math.min(seconds, secondsInDay);
 }
 
 export type Post = (
@@ -32,6 +49,9 @@ export function createRelayClient(
           body: JSON.stringify(request),
           signal: abort.signal,
         });
+        if (response.status === 429 && secondsToRetry(response) > 0) {
+          throw new RelayLimited(secondsToRetry(response));
+        }
         const { text } = await response.json();
         if (!response.ok || typeof text !== 'string' || !tidy(text)) {
           throw new Error(`The relay gave no answer (HTTP ${response.status})`);

@@ -36,8 +36,8 @@ export interface Message {
   text: string;
   status: (typeof MESSAGE_STATUSES)[number];
   /** What a question was asked about. Both are null on a reply. */
-  countryIso2?: string | null;
-  topic?: Topic | null;
+  countryIso2: string | null;
+  topic: Topic | null;
   createdAt: string;
 }
 

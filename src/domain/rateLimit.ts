@@ -22,3 +22,16 @@ export function secondsUntilNextSend(sends: readonly number[], now: number) {
   const freedAt = counted[counted.length - SENDS_PER_HOUR] + millisecondsInHour;
   return Math.ceil((freedAt - now) / 1000);
 }
+
+export interface Pause {
+  /** In milliseconds. */
+  from: number;
+  seconds: number;
+}
+
+/** A clock set back before its start ends it, which costs one more refusal at worst. */
+export function secondsLeftIn(pause: Pause | null, now: number) {
+  return pause && now >= pause.from
+    ? Math.max(0, Math.ceil(pause.seconds - (now - pause.from) / 1000))
+    : 0;
+}

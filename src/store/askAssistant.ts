@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import { assistantClient } from '../api/assistantClient';
 import type { AssistantRequest } from '../api/contract';
+import { RelayLimited } from '../api/relayClient';
 import { findCountry } from '../domain/catalogue';
 import {
   HISTORY_LIMIT,
@@ -9,30 +10,30 @@ import {
   type Message,
 } from '../domain/chat';
 import type { Language } from '../domain/language';
-import { secondsUntilNextSend, sendsInWindow } from '../domain/rateLimit';
+import { secondsLeftIn, secondsUntilNextSend } from '../domain/rateLimit';
 import { codesWithStatus } from '../domain/status';
 import { tidy } from '../domain/text';
-import { reloadChats } from './chats';
-import { useChats, type ChatState } from './chatState';
+import { chooseTopic, refreshFrom } from './chats';
+import { useChats } from './chatState';
 import { commit, repository } from './database';
 import { useJournal } from './journal';
 
 export const isAssistantSetUp = assistantClient !== null;
 
+export interface Asking {
+  language: Language;
+  /** Called if the question cannot be stored, or later its reply. */
+  onSaveFailed: () => void;
+}
+
 /** All that leaves the device: no id, date or note. */
-function buildRequest(
-  chat: ChatState,
-  question: Message,
-  language: Language,
-): AssistantRequest {
+function buildRequest(question: Message, language: Language): AssistantRequest {
   const { statuses } = useJournal.getState();
+  const { messages } = useChats.getState();
   return {
-    country: findCountry(chat.countryIso2)?.names.en ?? null,
-    topic: chat.topic,
-    messages: [
-      ...chat.messages.filter(message => message.status === 'sent'),
-      question,
-    ]
+    country: findCountry(question.countryIso2)?.names.en ?? null,
+    topic: question.topic,
+    messages: [...messages.filter(({ id }) => id !== question.id), question]
       .slice(-HISTORY_LIMIT)
       .map(({ role, text }) => ({ role, text })),
     language,
@@ -41,89 +42,128 @@ function buildRequest(
   };
 }
 
-function setAwaiting(conversationId: string, questionId: string | undefined) {
-  useChats.setState(old => ({
-    awaiting: { ...old.awaiting, [conversationId]: questionId },
-  }));
+function note(
+  list: 'awaiting' | 'unsavedReplies',
+  id: string,
+  value: string | undefined,
+) {
+  useChats.setState(old => ({ [list]: { ...old[list], [id]: value } }));
 }
 
-async function storeOutcome(
-  { id, conversationId }: Message,
-  replyText: string | undefined,
-) {
-  await commit(async () => {
-    await (replyText === undefined
-      ? repository.markFailed(id)
-      : repository.saveReply(id, {
-          id: uuid.v4(),
-          conversationId,
-          role: 'assistant',
-          text: replyText,
-          status: 'sent',
-          countryIso2: null,
-          topic: null,
-          createdAt: new Date().toISOString(),
-        }));
-    await reloadChats();
-  });
-  setAwaiting(conversationId, undefined);
+/** Nothing if the assistant could not answer. */
+async function fetchReply(request: AssistantRequest) {
+  try {
+    return (await assistantClient?.send(request))?.text;
+  } catch (error) {
+    if (error instanceof RelayLimited) {
+      const relayPause = { from: Date.now(), seconds: error.seconds };
+      useChats.setState({ relayPause });
+    }
+  }
 }
 
-/**
- * Asks in the open chat, and resolves once the question is stored; the reply follows.
- * Asking again with the same id is a retry, which reuses the message.
- */
-export async function askAssistant(
-  draft: Pick<Message, 'id' | 'text'>,
-  language: Language,
+async function answer(
+  question: Message,
+  request: AssistantRequest,
+  { onSaveFailed }: Asking,
 ) {
-  const chat = useChats.getState();
-  const { openId, countryIso2 } = chat;
-  const now = new Date();
+  const { id, conversationId } = question;
+  const refresh = () => refreshFrom(question);
+  const text =
+    useChats.getState().unsavedReplies[id] ?? (await fetchReply(request));
+  if (text === undefined) {
+    // If this write fails too, the question reads as failed all the same.
+    await commit(() => repository.markFailed(id), refresh);
+  } else {
+    const reply: Message = {
+      id: uuid.v4(),
+      conversationId,
+      role: 'assistant',
+      text,
+      status: 'sent',
+      countryIso2: null,
+      topic: null,
+      createdAt: new Date().toISOString(),
+    };
+    const saved = await commit(() => repository.saveReply(id, reply), refresh);
+    note('unsavedReplies', id, saved ? undefined : text);
+    if (!saved) {
+      onSaveFailed();
+    }
+  }
+  note('awaiting', conversationId, undefined);
+}
+
+type Question = Pick<
+  Message,
+  'id' | 'conversationId' | 'text' | 'countryIso2' | 'topic'
+>;
+
+/** Resolves to whether the question was stored. Its reply follows. */
+async function send(fields: Question, asking: Asking, sentAt?: number) {
+  const { id, conversationId, text, countryIso2 } = fields;
+  const { awaiting, relayPause } = useChats.getState();
   if (
-    !assistantClient ||
-    !openId ||
-    chat.awaiting[openId] ||
-    !isSendable(draft.text) ||
-    secondsUntilNextSend(chat.sends, +now) > 0
+    !isAssistantSetUp ||
+    awaiting[conversationId] ||
+    secondsLeftIn(relayPause, Date.now()) > 0
   ) {
-    return 'blocked';
+    return false;
   }
-  const stampedAt = now.toISOString();
+  const now = new Date().toISOString();
   const question: Message = {
-    id: draft.id,
-    conversationId: openId,
+    ...fields,
     role: 'user',
-    text: tidy(draft.text),
     status: 'sending',
-    countryIso2,
-    topic: chat.topic,
-    createdAt: stampedAt,
+    createdAt: now,
   };
-  const title = titleFor(question.text);
+  const conversation = {
+    id: conversationId,
+    countryIso2,
+    title: titleFor(text),
+    createdAt: now,
+    updatedAt: now,
+  };
+  // Before the write, during which another chat may be opened.
+  const request = buildRequest(question, asking.language);
 
-  setAwaiting(openId, question.id);
-  const saved = await commit(async () => {
-    await repository.saveQuestion(
-      {
-        id: openId,
-        countryIso2,
-        title,
-        createdAt: stampedAt,
-        updatedAt: stampedAt,
-      },
-      question,
-      [...sendsInWindow(chat.sends, +now), +now],
-    );
-    await reloadChats();
-  });
-  if (!saved) {
-    setAwaiting(openId, undefined);
-    return 'failed';
-  }
-  assistantClient.send(buildRequest(chat, question, language)).then(
-    reply => storeOutcome(question, reply.text),
-    () => storeOutcome(question, undefined),
+  note('awaiting', conversationId, id);
+  const saved = await commit(
+    () => repository.saveQuestion(conversation, question, sentAt),
+    () => refreshFrom(question),
   );
-  return 'asked';
+  if (saved) {
+    void answer(question, request, asking);
+  } else {
+    note('awaiting', conversationId, undefined);
+    asking.onSaveFailed();
+  }
+  return saved;
 }
+
+/** Asks in the open chat, and resolves to whether the question was stored. */
+export async function askAssistant(text: string, asking: Asking) {
+  const { openId, countryIso2, topic, sends } = useChats.getState();
+  const now = Date.now();
+  if (!openId || !isSendable(text) || secondsUntilNextSend(sends, now) > 0) {
+    return false;
+  }
+  const question = {
+    id: uuid.v4(),
+    conversationId: openId,
+    text: tidy(text),
+    countryIso2,
+    topic,
+  };
+  const saved = await send(question, asking, now);
+  // A topic is for one question. One chosen during the write is for the next.
+  const chat = useChats.getState();
+  if (saved && chat.openId === openId && chat.topic === topic) {
+    chooseTopic(null);
+  }
+  return saved;
+}
+
+/** Asks the same again, about its own country and topic. The hourly limit counts it once. */
+export const retryQuestion = (question: Message, asking: Asking) =>
+  send(question, asking);

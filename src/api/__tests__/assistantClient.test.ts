@@ -36,6 +36,30 @@ test.each([
   ).rejects.toBeDefined();
 });
 
+test.each([
+  [429, '120', 120],
+  [429, 'Thu, 01 Jan 2026 00:01:00 GMT', 60],
+  [429, '99999999', 86_400],
+  [429, 'soon', undefined],
+  [429, '0', undefined],
+  [503, '120', undefined],
+])(
+  'status %i with Retry-After %j asks to wait %s s',
+  async (status, value, seconds) => {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(2026, 0));
+    const headers = { 'Retry-After': value };
+    const post = async () => new Response('<p>Slow down', { status, headers });
+    const error = await createRelayClient('https://r.test', post)
+      .send(request)
+      .catch(refusal => refusal);
+    clock.mockRestore();
+    expect([error.message, error.seconds]).toEqual([
+      expect.any(String),
+      seconds,
+    ]);
+  },
+);
+
 test('an overlong reply is cut to 4,000 code points', async () => {
   const post = answering(JSON.stringify({ text: '😀'.repeat(5000) }));
   const { text } = await createRelayClient('https://r.test', post).send(

@@ -53,6 +53,11 @@ export const assistant = {
     '已達每小時 {{limit}} 則訊息的上限，請於 {{time}} 後再試',
     '已达每小时 {{limit}} 条消息的上限，请在 {{time}} 后重试',
   ],
+  relayLimited: [
+    'The assistant has reached its limit. Try again in {{time}}',
+    '助理已達使用上限，請於 {{time}} 後再試',
+    '助手已达到使用上限，请在 {{time}} 后重试',
+  ],
 } as const satisfies Phrases;
 
 export const topic = {

@@ -9,17 +9,22 @@ import { radius, space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
 import { usePalette } from '../../../theme/ThemeProvider';
 
+const FAILURE_TEXT = {
+  unanswered: 'assistant.failed',
+  unsaved: 'common.saveFailed',
+} as const;
+
 interface Props {
   message: Message;
   awaited: boolean;
-  failed: boolean;
+  failure?: keyof typeof FAILURE_TEXT;
   canRetry: boolean;
   onRetry: (message: Message) => void;
 }
 
 /** A message, and under a question what became of it. */
 export const Bubble = memo(
-  ({ message, awaited, failed, canRetry, onRetry }: Props) => {
+  ({ message, awaited, failure, canRetry, onRetry }: Props) => {
     const { t } = useTranslation();
     const styles = useStyles();
     const palette = usePalette();
@@ -54,7 +59,7 @@ export const Bubble = memo(
             </Text>
           </View>
         )}
-        {failed && (
+        {failure && (
           <View style={styles.failure}>
             <Text
               role="alert"
@@ -62,7 +67,7 @@ export const Bubble = memo(
               color="danger"
               style={styles.failureText}
             >
-              {t('assistant.failed')}
+              {t(FAILURE_TEXT[failure])}
             </Text>
             <Button
               kind="outline"

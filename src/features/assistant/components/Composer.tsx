@@ -1,10 +1,10 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { View } from 'react-native';
 import { LengthCounter } from '../../../components/common/LengthCounter';
 import { IconButton } from '../../../components/ui/IconButton';
-import { TextField } from '../../../components/ui/TextField';
+import { TextField, type Field } from '../../../components/ui/TextField';
 import { isSendable, MESSAGE_LIMIT } from '../../../domain/chat';
 import { countCodePoints, tidy } from '../../../domain/text';
 import { radius, space } from '../../../theme/measures';
@@ -12,26 +12,39 @@ import { themedStyles } from '../../../theme/themedStyles';
 import { submitOnEnter } from '../utils/submitOnEnter';
 
 interface Props {
+  /** Null until the chats are read. */
+  chatId: string | null;
   editable: boolean;
   canSend: boolean;
   /** Resolves to whether the text was stored. */
   onSend: (text: string) => Promise<boolean>;
 }
 
-export function Composer({ editable, canSend, onSend }: Props) {
+/** Each chat keeps its own half-typed question. */
+export function Composer({ chatId, editable, canSend, onSend }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const input = useRef<TextInput>(null);
-  const [text, setText] = useState('');
-  const latest = useRef(text);
-  latest.current = text;
+  const input = useRef<Field>(null);
+  const [drafts, setDrafts] = useState<Record<string, string>>({});
+  const key = chatId ?? '';
+  const text = drafts[key] ?? '';
+  const setText = (typed: string) =>
+    setDrafts(old => ({ ...old, [key]: typed }));
+  const latest = useRef({ key, drafts });
+  latest.current = { key, drafts };
   const length = countCodePoints(tidy(text));
 
   async function send() {
-    // What is typed while a slow write runs must not be cleared with what was sent.
-    if (canSend && (await onSend(text)) && latest.current === text) {
-      input.current?.clear();
+    // During a slow write, more may be typed or another chat opened.
+    if (
+      canSend &&
+      (await onSend(text)) &&
+      latest.current.drafts[key] === text
+    ) {
       setText('');
+      if (latest.current.key === key) {
+        input.current?.clear();
+      }
     }
   }
 
@@ -39,11 +52,13 @@ export function Composer({ editable, canSend, onSend }: Props) {
     <View style={styles.bar}>
       <View style={styles.row}>
         <TextField
+          key={chatId}
           ref={input}
+          defaultValue={text}
           multiline
           label={t('assistant.message')}
           placeholder={t('assistant.placeholder')}
-          readOnly={!editable}
+          readOnly={!editable || !chatId}
           aria-disabled={!editable}
           invalid={length > MESSAGE_LIMIT}
           onChangeText={setText}

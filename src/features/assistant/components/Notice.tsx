@@ -9,13 +9,26 @@ import { space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
 import { usePalette } from '../../../theme/ThemeProvider';
 
-const ICONS = { notSetUp: Unplug, offline: WifiOff, limited: Clock };
+const ICONS = {
+  notSetUp: Unplug,
+  offline: WifiOff,
+  limited: Clock,
+  relayLimited: Clock,
+};
 
 /** Why nothing can be sent now. */
 export type Hindrance = keyof typeof ICONS;
 
-const asClock = (seconds: number) =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+export const isCountdown = (hindrance: Hindrance) => ICONS[hindrance] === Clock;
+
+const twoDigits = (part: number) => String(part % 60).padStart(2, '0');
+
+function asClock(seconds: number) {
+  const minutes = Math.floor(seconds / 60);
+  return minutes > 60
+    ? `${Math.floor(minutes / 60)}:${twoDigits(minutes)}:${twoDigits(seconds)}`
+    : `${minutes}:${twoDigits(seconds)}`;
+}
 
 export function Notice({
   hindrance,
@@ -32,7 +45,7 @@ export function Notice({
     // An alert would read the countdown aloud every second.
     <View
       accessible
-      role={hindrance === 'limited' ? 'timer' : 'alert'}
+      role={isCountdown(hindrance) ? 'timer' : 'alert'}
       style={styles.banner}
     >
       <Icon size={18} strokeWidth={1.8} color={palette.wishText} />

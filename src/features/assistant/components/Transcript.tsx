@@ -1,65 +1,67 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { memo, useMemo, type Ref } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { hasFailed, type Message } from '../../../domain/chat';
 import { space } from '../../../theme/measures';
+import { useNewestInView, type Scroller } from '../hooks/useNewestInView';
 import { Bubble } from './Bubble';
 
-interface Props {
+export interface TranscriptProps {
+  /** At least one. */
   messages: Message[];
-  awaitedId: string | undefined;
+  awaitedId?: string;
+  /** By their questions' ids. */
+  unsavedReplies: Record<string, string | undefined>;
   canRetry: boolean;
   onRetry: (message: Message) => void;
+  scroller?: Ref<Scroller>;
 }
 
-export const Transcript = memo(
-  ({ messages, awaitedId, canRetry, onRetry }: Props) => {
-    const { t } = useTranslation();
-    const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
-    if (messages.length === 0) {
-      return (
-        <ScrollView
-          testID="empty-chat"
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <EmptyState
-            icon={Sparkles}
-            title={t('assistant.emptyTitle')}
-            detail={t('assistant.whatIsSent')}
-          />
-        </ScrollView>
-      );
-    }
+export const Transcript = memo((props: TranscriptProps) => {
+  const { messages, awaitedId, unsavedReplies, canRetry, onRetry } = props;
+  const newest = messages[messages.length - 1];
+  const older = useMemo(() => messages.slice(0, -1).reverse(), [messages]);
+  const { list, onListLayout, onNewestLayout } = useNewestInView(
+    space.m,
+    props.scroller,
+  );
+
+  function bubble(message: Message) {
+    const failed = hasFailed(message, awaitedId);
+    const cause = unsavedReplies[message.id] ? 'unsaved' : 'unanswered';
     return (
-      // Inverted, it opens on the latest message and stays there when the keyboard rises.
-      <FlatList
-        inverted
-        tabIndex={0}
-        data={newestFirst}
-        initialNumToRender={6}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        renderItem={({ item }) => {
-          const failed = hasFailed(item, awaitedId);
-          return (
-            <Bubble
-              message={item}
-              awaited={item.id === awaitedId && item.status === 'sending'}
-              failed={failed}
-              canRetry={failed && canRetry}
-              onRetry={onRetry}
-            />
-          );
-        }}
+      <Bubble
+        message={message}
+        awaited={message.id === awaitedId && message.status === 'sending'}
+        failure={failed ? cause : undefined}
+        canRetry={failed && canRetry}
+        onRetry={onRetry}
       />
     );
-  },
-);
+  }
+
+  return (
+    // Inverted, it opens on the latest message and stays there when the keyboard rises.
+    <FlatList
+      ref={list}
+      inverted
+      testID="transcript"
+      tabIndex={0}
+      onLayout={onListLayout}
+      // A header is measured even when the list is scrolled far from it.
+      ListHeaderComponent={
+        <View key={newest.id} onLayout={onNewestLayout}>
+          {bubble(newest)}
+        </View>
+      }
+      data={older}
+      initialNumToRender={3}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => bubble(item)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   content: { padding: space.m, gap: space.row },

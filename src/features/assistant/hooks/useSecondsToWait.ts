@@ -1,12 +1,17 @@
 import { useEffect, useReducer } from 'react';
-import { secondsUntilNextSend } from '../../../domain/rateLimit';
+import {
+  secondsLeftIn,
+  secondsUntilNextSend,
+  type Pause,
+} from '../../../domain/rateLimit';
 import { settleFutureSends } from '../../../store/chats';
 
-/** Counts down to the next message that the hourly limit allows. */
-export function useSecondsToWait(sends: number[]) {
+/** Counts down the device's hourly limit, and a pause that the relay asked for. */
+export function useSecondsToWait(sends: number[], relayPause: Pause | null) {
   const [ticks, tick] = useReducer(count => count + 1, 0);
-  const seconds = secondsUntilNextSend(sends, Date.now());
-  const waiting = seconds > 0;
+  const device = secondsUntilNextSend(sends, Date.now());
+  const relay = secondsLeftIn(relayPause, Date.now());
+  const waiting = device + relay > 0;
   useEffect(() => {
     if (waiting) {
       settleFutureSends(Date.now());
@@ -14,5 +19,5 @@ export function useSecondsToWait(sends: number[]) {
       return () => clearTimeout(timer);
     }
   }, [waiting, ticks]);
-  return seconds;
+  return { device, relay };
 }

@@ -1,23 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import uuid from 'react-native-uuid';
 import { showSaveFailed } from '../../../components/common/toast';
 import { findCountry } from '../../../domain/catalogue';
 import type { Message } from '../../../domain/chat';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { useLoad } from '../../../hooks/useLoad';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { askAssistant, isAssistantSetUp } from '../../../store/askAssistant';
-import { loadChats, setSubject, startNewChat } from '../../../store/chats';
+import {
+  askAssistant,
+  isAssistantSetUp,
+  retryQuestion,
+} from '../../../store/askAssistant';
+import {
+  chooseCountry,
+  chooseTopic,
+  reloadChats,
+  startNewChat,
+} from '../../../store/chats';
 import { useChats } from '../../../store/chatState';
 import type { Hindrance } from '../components/Notice';
+import type { Scroller } from '../hooks/useNewestInView';
 import { useOffline } from '../hooks/useOffline';
 import { useSecondsToWait } from '../hooks/useSecondsToWait';
 import { AssistantTabView } from './AssistantTab.view';
 
 function findHindrance(
   offline: boolean,
-  secondsToWait: number,
+  wait: { device: number; relay: number },
 ): Hindrance | undefined {
   if (!isAssistantSetUp) {
     return 'notSetUp';
@@ -25,51 +34,53 @@ function findHindrance(
   if (offline) {
     return 'offline';
   }
-  return secondsToWait > 0 ? 'limited' : undefined;
+  if (wait.relay > 0) {
+    return 'relayLimited';
+  }
+  return wait.device > 0 ? 'limited' : undefined;
 }
 
 export function AssistantTab() {
   const navigation = useNavigation();
   const language = useLanguage();
   const chat = useChats();
-  const retryLoad = useLoad(loadChats);
-  const secondsToWait = useSecondsToWait(chat.sends);
-  const hindrance = findHindrance(useOffline(), secondsToWait);
+  const retryLoad = useLoad(reloadChats);
+  const wait = useSecondsToWait(chat.sends, chat.relayPause);
+  const hindrance = findHindrance(useOffline(), wait);
   const keyboardShown = useKeyboardShown();
-  // Kept until the question is stored, so that sending again after a late write adds no twin.
-  const draftId = useRef(uuid.v4());
+  const scroller = useRef<Scroller>(null);
+  useScrollToTop(scroller);
 
-  const ask = useCallback(
-    async (draft: Pick<Message, 'id' | 'text'>) => {
-      const outcome = await askAssistant(draft, language);
-      if (outcome === 'failed') {
-        showSaveFailed();
-      } else if (outcome === 'asked' && draft.id === draftId.current) {
-        draftId.current = uuid.v4();
-      }
-      return outcome === 'asked';
-    },
+  const retry = useCallback(
+    (question: Message) =>
+      retryQuestion(question, { language, onSaveFailed: showSaveFailed }),
     [language],
   );
 
   return (
     <AssistantTabView
-      loaded={chat.loaded}
+      chatId={chat.loaded ? chat.openId : null}
       onRetryLoad={retryLoad}
-      messages={chat.messages}
-      awaitedId={chat.awaiting[chat.openId ?? '']}
+      transcript={{
+        messages: chat.messages,
+        awaitedId: chat.awaiting[chat.openId ?? ''],
+        unsavedReplies: chat.unsavedReplies,
+        onRetry: retry,
+        scroller,
+      }}
       hindrance={hindrance}
-      secondsToWait={secondsToWait}
+      secondsToWait={wait.relay || wait.device}
       keyboardShown={keyboardShown}
       subject={{
         country: findCountry(chat.countryIso2),
         topic: chat.topic,
         onChooseCountry: () => navigation.navigate('CountryChooser'),
-        onClearCountry: () => setSubject({ countryIso2: null }),
-        onTopic: topic => setSubject({ topic }),
+        onClearCountry: () => chooseCountry(null),
+        onTopic: chooseTopic,
       }}
-      onSend={text => ask({ id: draftId.current, text })}
-      onRetry={ask}
+      onSend={text =>
+        askAssistant(text, { language, onSaveFailed: showSaveFailed })
+      }
       onNewChat={() => startNewChat()}
       onHistory={() => navigation.navigate('ChatHistory')}
     />

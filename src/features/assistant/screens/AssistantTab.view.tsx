@@ -7,35 +7,37 @@ import { LoadFailed } from '../../../components/common/LoadFailed';
 import { Screen } from '../../../components/common/Screen';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
-import type { Message } from '../../../domain/chat';
 import { nameIn } from '../../../domain/language';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { Composer } from '../components/Composer';
-import { Notice, type Hindrance } from '../components/Notice';
+import { EmptyChat } from '../components/EmptyChat';
+import { isCountdown, Notice, type Hindrance } from '../components/Notice';
 import { Subject, type SubjectProps } from '../components/Subject';
-import { Transcript } from '../components/Transcript';
+import { Transcript, type TranscriptProps } from '../components/Transcript';
 import { styles } from './AssistantTab.styles';
 
 interface Props {
-  loaded: boolean;
+  /** Null until the chats are read. */
+  chatId: string | null;
   onRetryLoad?: () => void;
-  messages: Message[];
-  awaitedId?: string;
+  transcript: Omit<TranscriptProps, 'canRetry'>;
   hindrance?: Hindrance;
   secondsToWait: number;
   keyboardShown: boolean;
   subject: SubjectProps;
   onSend: (text: string) => Promise<boolean>;
-  onRetry: (message: Message) => void;
   onNewChat: () => void;
   onHistory: () => void;
 }
 
 export function AssistantTabView(props: Props) {
-  const { loaded, messages, awaitedId, hindrance, subject } = props;
+  const { chatId, transcript, hindrance, subject } = props;
+  const { messages, awaitedId } = transcript;
   const { t } = useTranslation();
   const language = useLanguage();
-  const canSend = loaded && !hindrance && !awaitedId;
+  const canSend = !!chatId && !awaitedId && !hindrance;
+  // A retry is not a new message, so the device's limit leaves it alone.
+  const canRetry = !awaitedId && (!hindrance || hindrance === 'limited');
   const readyQuestion =
     subject.country &&
     subject.topic &&
@@ -71,14 +73,12 @@ export function AssistantTabView(props: Props) {
               <LoadFailed onRetry={props.onRetryLoad} />
             </View>
           )}
-          {loaded && (
-            <Transcript
-              messages={messages}
-              awaitedId={awaitedId}
-              canRetry={canSend}
-              onRetry={props.onRetry}
-            />
-          )}
+          {chatId &&
+            (messages.length > 0 ? (
+              <Transcript key={chatId} {...transcript} canRetry={canRetry} />
+            ) : (
+              <EmptyChat />
+            ))}
         </View>
         {canSend &&
           readyQuestion &&
@@ -95,7 +95,8 @@ export function AssistantTabView(props: Props) {
           <Notice hindrance={hindrance} secondsToWait={props.secondsToWait} />
         )}
         <Composer
-          editable={!hindrance || hindrance === 'limited'}
+          chatId={chatId}
+          editable={!hindrance || isCountdown(hindrance)}
           canSend={canSend}
           onSend={props.onSend}
         />

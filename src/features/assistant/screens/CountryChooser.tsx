@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { setSubject } from '../../../store/chats';
+import { chooseCountry } from '../../../store/chats';
 import { useJournal } from '../../../store/journal';
 import type { ScreenProps } from '../../../types/routes';
 import { CountryChooserView } from './CountryChooser.view';
@@ -8,7 +8,7 @@ export function CountryChooser({ navigation }: ScreenProps<'CountryChooser'>) {
   const statuses = useJournal(state => state.statuses);
   const choose = useCallback(
     (countryIso2: string) => {
-      setSubject({ countryIso2 });
+      chooseCountry(countryIso2);
       navigation.popTo('Tabs', { screen: 'Assistant' });
     },
     [navigation],
