@@ -11,11 +11,13 @@ import { DialogLayer } from './layers';
 interface Props {
   title: string;
   detail: string;
-  confirmLabel: string;
+  /** Without it the dialog only tells, and has the one button. */
+  confirmLabel?: string;
+  confirmKind?: 'danger' | 'primary';
   cancelLabel?: string;
   /** Swaps the buttons, so that no two taps on one spot can confirm two questions in a row. */
   cancelFirst?: boolean;
-  onConfirm: () => void;
+  onConfirm?: () => void;
   onCancel: () => void;
 }
 
@@ -31,9 +33,9 @@ export function ConfirmDialog(props: Props) {
   const cancelButton = useRef<View>(null);
   useEffect(() => Keyboard.dismiss(), []);
 
-  const confirm = (
+  const confirm = props.confirmLabel !== undefined && (
     <Button
-      kind="danger"
+      kind={props.confirmKind ?? 'danger'}
       label={props.confirmLabel}
       onPress={props.onConfirm}
     />
@@ -98,7 +100,7 @@ const useStyles = themedStyles(palette => {
     top: {
       ...piece,
       flexShrink: 1,
-      gap: space.m,
+      gap: space.s,
       paddingBottom: space.xs + 1,
       borderBottomWidth: 0,
       borderTopLeftRadius: radius.sheet,
@@ -111,6 +113,6 @@ const useStyles = themedStyles(palette => {
       borderBottomLeftRadius: radius.sheet,
       borderBottomRightRadius: radius.sheet,
     },
-    words: { gap: space.s },
+    words: { gap: space.s, paddingBottom: space.s },
   };
 });

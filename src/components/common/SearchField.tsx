@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme/measures';
@@ -11,12 +11,14 @@ import { TextField, type Field } from '../ui/TextField';
 interface Props {
   query: string;
   onChange: (query: string) => void;
+  ref?: Ref<Pick<Field, 'focus'>>;
 }
 
-export function SearchField({ query, onChange }: Props) {
+export function SearchField({ query, onChange, ref }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const input = useRef<Field>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
   // The field owns its text, so that input methods work. Only clearing is passed down.
   const typed = useRef(query);
   useEffect(() => {

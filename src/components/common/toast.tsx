@@ -26,7 +26,7 @@ export function showToast(
   detail?: string,
 ) {
   Toast.show({ type, text1: text, text2: detail });
-  // A browser ignores this, and announces the card's alert role instead.
+  // A browser ignores this, and announces the card's roles instead.
   AccessibilityInfo.announceForAccessibility(
     detail ? `${text}\n${detail}` : text,
   );
@@ -50,15 +50,17 @@ function ToastCard(props: ToastConfigParams<unknown>) {
   const palette = usePalette();
   const Icon = ICONS[type as ToastType];
   return isVisible ? (
-    <View role="alert" style={styles.card}>
+    <View style={styles.card}>
       <Icon
         size={20}
         color={type === 'error' ? palette.danger : palette.primary}
       />
       <View style={styles.texts}>
-        <Text variant="label">{text1}</Text>
+        <Text role="alert" variant="label">
+          {text1}
+        </Text>
         {!!text2 && (
-          <Text variant="detail" color="textSecondary">
+          <Text role="status" variant="detail" color="textSecondary">
             {text2}
           </Text>
         )}
