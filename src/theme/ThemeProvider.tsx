@@ -1,17 +1,19 @@
-import { StyledProvider } from '@gluestack-style/react';
-import { createContext, useContext, type ReactNode } from 'react';
+import { StyledProvider, useStyled, useTheme } from '@gluestack-style/react';
+import type { ReactNode } from 'react';
 import { gluestackConfig } from './gluestackConfig';
-import { palettes, type Scheme } from './palette';
-
-const SchemeContext = createContext<Scheme>('light');
+import type { Palette, Scheme } from './palette';
 
 export function ThemeProvider(props: { scheme: Scheme; children: ReactNode }) {
   return (
     <StyledProvider config={gluestackConfig} colorMode={props.scheme}>
-      <SchemeContext value={props.scheme}>{props.children}</SchemeContext>
+      {props.children}
     </StyledProvider>
   );
 }
 
-export const useScheme = () => useContext(SchemeContext);
-export const usePalette = () => palettes[useScheme()];
+// Not useColorMode, which changes a frame late and never unsubscribes.
+export const useScheme = (): Scheme => useTheme().themes[0];
+
+/** The current scheme's colour tokens. */
+export const usePalette = (): Palette =>
+  useStyled().config.themes[useScheme()].colors;

@@ -12,7 +12,10 @@ export const gluestackConfig = {
   ...createConfig({
     aliases: {},
     tokens: { colors: palettes.light, space, radii: radius },
-    themes: { dark: { colors: { ...palettes.dark } } },
+    themes: {
+      light: { colors: palettes.light },
+      dark: { colors: palettes.dark },
+    },
   }),
   components: {
     Card: {

@@ -1,14 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { palettes, type Palette, type Scheme } from './palette';
-import { useScheme } from './ThemeProvider';
+import type { Palette } from './palette';
+import { usePalette } from './ThemeProvider';
 
-/** Returns a hook that gives the current scheme's styles, each built once. */
+/** Returns a hook that gives plain styles made of the current tokens, built once for each scheme. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (palette: Palette) => T,
 ) {
-  const built: Partial<Record<Scheme, T>> = {};
+  const built = new WeakMap<Palette, T>();
   return function useStyles() {
-    const scheme = useScheme();
-    return (built[scheme] ??= StyleSheet.create(build(palettes[scheme])));
+    const palette = usePalette();
+    if (!built.has(palette)) {
+      built.set(palette, StyleSheet.create(build(palette)));
+    }
+    return built.get(palette)!;
   };
 }
