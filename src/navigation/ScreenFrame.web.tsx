@@ -1,11 +1,15 @@
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { CSSProperties, ReactElement } from 'react';
-import { usePlace } from './navigatorState';
+import {
+  useIsFocused,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import {
+  useCallback,
+  useSyncExternalStore,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
 import { SHEETS } from './stackScreens';
-
-/** Otherwise the stack gives a covered screen `display: none`, which loses its scroll position. */
-export const pagePresentation: NativeStackNavigationOptions['presentation'] =
-  'transparentModal';
 
 const shown: CSSProperties = {
   display: 'flex',
@@ -13,17 +17,39 @@ const shown: CSSProperties = {
   flex: 1,
   minHeight: 0,
 };
-const hidden: CSSProperties = { ...shown, visibility: 'hidden' };
+const hidden: CSSProperties = { ...shown, contentVisibility: 'hidden' };
 
-/** Keeps a covered screen laid out, but out of sight and out of the keyboard's reach. */
+/** Whether nothing but sheets lies above this screen in its navigator. */
+function useInSight() {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  // Not useNavigationState, which misses a change that a parent navigator asks for.
+  return useSyncExternalStore(
+    useCallback(
+      onChange => navigation.addListener('state', onChange),
+      [navigation],
+    ),
+    () => {
+      const { routes, index } = navigation.getState()!;
+      const place = routes.findIndex(route => route.key === key);
+      return (
+        place <= index &&
+        routes
+          .slice(place + 1, index + 1)
+          .every(route => SHEETS.some(name => name === route.name))
+      );
+    },
+  );
+}
+
+/** Keeps a covered screen's layout and scroll position, but not in sight or in the keyboard's reach. */
 export function ScreenFrame({ children }: { children: ReactElement }) {
-  const { place, frontPlace, frontName } = usePlace();
-  const behindSheet =
-    place === frontPlace - 1 && SHEETS.some(name => name === frontName);
+  const focused = useIsFocused();
+  const inSight = useInSight();
   return (
     <div
-      inert={behindSheet}
-      style={behindSheet || place === frontPlace ? shown : hidden}
+      inert={inSight && !focused}
+      style={inSight || focused ? shown : hidden}
     >
       {children}
     </div>

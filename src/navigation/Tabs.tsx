@@ -2,42 +2,46 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { createElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { MapTab } from '../features/map';
+import { useLifecycle } from '../store/lifecycle';
 import type { TabRoutes } from '../types/routes';
-import { laterScreen } from './laterScreen';
-import { shareState } from './navigatorState';
+import * as screens from './laterScreens';
+import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
-import { TabFrame } from './TabFrame';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-// Not `getComponent`, which the navigator would call at launch for tabs that are not lazy.
-const later = (name: `${Exclude<keyof TabRoutes, 'Map'>}Tab`) => () =>
-  createElement(laterScreen(name));
-const LaterCountriesTab = later('CountriesTab');
-const LaterAssistantTab = later('AssistantTab');
-const LaterStatsTab = later('StatsTab');
-const LaterProfileTab = later('ProfileTab');
+const LATER_TABS = ['Countries', 'Assistant', 'Stats', 'Profile'] as const;
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
-const renderScreen = (props: { children: ReactNode }) => (
-  <TabFrame>{props.children}</TabFrame>
+const renderScreen = (props: { children: ReactElement }) => (
+  <ScreenFrame>{props.children}</ScreenFrame>
 );
 
 export function Tabs() {
+  const erasures = useLifecycle(state => state.erasures);
   return (
     <Tab.Navigator
+      // Android frees a detached map's bitmaps. On iOS it is a hidden one that loses its views.
+      detachInactiveScreens={Platform.OS !== 'android'}
       tabBar={renderTabBar}
-      layout={shareState}
       screenLayout={renderScreen}
-      screenOptions={{ headerShown: false, lazy: false }}
+      // No freezeOnBlur: react-freeze can render without end when the theme changes.
+      screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Map" component={MapTab} />
-      <Tab.Screen name="Countries" component={LaterCountriesTab} />
-      <Tab.Screen name="Assistant" component={LaterAssistantTab} />
-      <Tab.Screen name="Stats" component={LaterStatsTab} />
-      <Tab.Screen name="Profile" component={LaterProfileTab} />
+      {/* An erase also drops what a tab holds for itself: a search, a draft, the map's view. */}
+      <Tab.Group navigationKey={String(erasures)}>
+        <Tab.Screen name="Map" component={MapTab} />
+        {LATER_TABS.map(name => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            getComponent={() => screens[`${name}Tab`]}
+          />
+        ))}
+      </Tab.Group>
     </Tab.Navigator>
   );
 }
