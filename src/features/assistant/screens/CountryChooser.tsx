@@ -1,10 +1,12 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CountrySearch } from '../../../components/common/CountrySearch';
 import { chooseCountry } from '../../../store/chats';
 import { useJournal } from '../../../store/journal';
 import type { ScreenProps } from '../../../types/routes';
-import { CountryChooserView } from './CountryChooser.view';
 
 export function CountryChooser({ navigation }: ScreenProps<'CountryChooser'>) {
+  const { t } = useTranslation();
   const statuses = useJournal(state => state.statuses);
   const choose = useCallback(
     (countryIso2: string) => {
@@ -14,7 +16,8 @@ export function CountryChooser({ navigation }: ScreenProps<'CountryChooser'>) {
     [navigation],
   );
   return (
-    <CountryChooserView
+    <CountrySearch
+      title={t('assistant.chooseCountry')}
       statuses={statuses}
       onChoose={choose}
       onBack={navigation.goBack}
