@@ -1,6 +1,9 @@
 import { logToStdout } from './log';
 import { startRelay } from './start';
 
+// Whatever reads the log may close it. That loses lines, and must not stop the service.
+process.stdout.on('error', () => {});
+
 startRelay(process.env, logToStdout).then(
   relay => {
     // A terminal and npm may each pass on the same Ctrl-C.

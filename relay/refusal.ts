@@ -23,6 +23,8 @@ interface Particulars {
   /** For the log. Never sent. */
   detail?: string;
   headers?: Record<string, string>;
+  /** The call never reached the provider, or was turned away there. */
+  unbilled?: boolean;
 }
 
 /** Every answer other than a reply is one of these, thrown. */
@@ -38,3 +40,6 @@ export class Refused extends Error {
     this.status = status;
   }
 }
+
+export const providerFault = (detail: string, unbilled = false) =>
+  new Refused('provider-failed', { detail, unbilled });

@@ -3,14 +3,13 @@ import { z } from 'zod';
 /** Leaves a second to answer within the 25 s that the relay promises. */
 const LONGEST_WAIT_MS = 24_000;
 
-function wholeNumber(fallback: number, min: number, max: number) {
+function wholeNumber(min: number, max: number) {
   const error = `must be a whole number from ${min} to ${max}`;
   return z
     .string()
     .regex(/^\d+$/, { error })
     .transform(Number)
-    .refine(value => value >= min && value <= max, { error })
-    .default(fallback);
+    .refine(value => value >= min && value <= max, { error });
 }
 
 const required = z.string({ error: 'is missing' });
@@ -26,11 +25,10 @@ const NOT_A_BASE =
 const providerUrl = required
   .transform(text => text.replace(/\/+$/, ''))
   .pipe(webAddress(NOT_A_BASE))
-  .refine(
-    url => isPlain(url) && !/^\/$|\/chat\/completions$/.test(url.pathname),
-    { error: NOT_A_BASE },
-  )
-  .transform(url => url.href);
+  .refine(url => isPlain(url) && !url.pathname.endsWith('/chat/completions'), {
+    error: NOT_A_BASE,
+  })
+  .transform(url => url.href.replace(/\/$/, ''));
 
 const NOT_ORIGINS =
   'must be origins with commas between them, such as http://localhost:5173';
@@ -40,6 +38,10 @@ const origin = webAddress(NOT_ORIGINS)
   })
   .transform(url => url.origin);
 
+const EFFORTS = ['none', 'minimal', 'low', 'medium', 'high', 'xhigh', 'max'];
+
+const LOOPBACK = /^(localhost|::1|(::ffff:)?127(\.\d+){3})$/i;
+
 const settingsSchema = z
   .object({
     RELAY_PROVIDER_URL: providerUrl,
@@ -48,22 +50,27 @@ const settingsSchema = z
       .regex(/^[!-~]+$/, { error: 'must be the key alone: ASCII, no spaces' })
       .optional(),
     RELAY_MODEL: required,
-    RELAY_MAX_OUTPUT_TOKENS: wholeNumber(1024, 1, 100_000),
+    RELAY_MAX_OUTPUT_TOKENS: wholeNumber(1, 100_000).default(1024),
     RELAY_OUTPUT_CAP_FIELD: z
       .enum(['max_tokens', 'max_completion_tokens'], {
         error: 'must be max_tokens or max_completion_tokens',
       })
       .default('max_tokens'),
-    RELAY_HOURLY_LIMIT: wholeNumber(60, 1, 1e9),
-    RELAY_DAILY_LIMIT: wholeNumber(2000, 1, 1e9),
-    RELAY_MAX_CONCURRENT: wholeNumber(16, 1, 10_000),
+    RELAY_REASONING_EFFORT: z
+      .enum(EFFORTS, { error: `must be one of ${EFFORTS.join(', ')}` })
+      .optional(),
+    RELAY_HOURLY_LIMIT: wholeNumber(1, 1e9).default(60),
+    RELAY_DAILY_LIMIT: wholeNumber(1, 1e9).default(2000),
+    RELAY_MAX_CONCURRENT: wholeNumber(1, 10_000).default(16),
     RELAY_REDIS_URL: z
       .url({ protocol: /^rediss?$/, error: 'must be a redis(s):// address' })
       .optional(),
     RELAY_HOST: z.string().default('127.0.0.1'),
-    RELAY_PORT: wholeNumber(8787, 0, 65_535),
-    RELAY_TIMEOUT_MS: wholeNumber(LONGEST_WAIT_MS, 100, LONGEST_WAIT_MS),
-    RELAY_TRUSTED_PROXIES: wholeNumber(0, 0, 10),
+    RELAY_PORT: wholeNumber(0, 65_535).default(8787),
+    RELAY_TIMEOUT_MS: wholeNumber(100, LONGEST_WAIT_MS).default(
+      LONGEST_WAIT_MS,
+    ),
+    RELAY_TRUSTED_PROXIES: wholeNumber(0, 10).optional(),
     RELAY_ALLOWED_ORIGINS: z
       .string()
       .transform(list => list.split(/[\s,]+/).filter(Boolean))
@@ -77,6 +84,7 @@ const settingsSchema = z
       model: env.RELAY_MODEL,
       maxOutputTokens: env.RELAY_MAX_OUTPUT_TOKENS,
       outputCapField: env.RELAY_OUTPUT_CAP_FIELD,
+      reasoningEffort: env.RELAY_REASONING_EFFORT,
     },
     limits: {
       hourly: env.RELAY_HOURLY_LIMIT,
@@ -87,7 +95,9 @@ const settingsSchema = z
     host: env.RELAY_HOST,
     port: env.RELAY_PORT,
     timeoutMs: env.RELAY_TIMEOUT_MS,
-    trustedProxies: env.RELAY_TRUSTED_PROXIES,
+    // Only a proxy on this machine can bring travellers to a loopback address.
+    trustedProxies:
+      env.RELAY_TRUSTED_PROXIES ?? (LOOPBACK.test(env.RELAY_HOST) ? 1 : 0),
     allowedOrigins: env.RELAY_ALLOWED_ORIGINS,
   }));
 

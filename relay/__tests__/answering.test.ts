@@ -139,6 +139,12 @@ test('the output cap goes in the field that the operator names', async () => {
   expect(provider.calls[0].body).not.toHaveProperty('max_tokens');
 });
 
+test('the reasoning effort is sent when the operator sets one', async () => {
+  const { ask, provider } = await setUp({ RELAY_REASONING_EFFORT: 'none' });
+  await ask();
+  expect(provider.calls[0].body.reasoning_effort).toBe('none');
+});
+
 test('a provider that needs no key is sent none', async () => {
   const { expectToServe, provider } = await setUp({ RELAY_PROVIDER_KEY: '' });
   await expectToServe();

@@ -1,6 +1,11 @@
-import { setUp } from './support/harness';
+import { closedAfterTest, setUp } from './support/harness';
 import { QUESTION } from './support/requests';
-import { holds, replies } from './support/testProvider';
+import {
+  holds,
+  replies,
+  sends,
+  startTestProvider,
+} from './support/testProvider';
 
 const from = address => ({ headers: { 'X-Forwarded-For': address } });
 
@@ -51,6 +56,80 @@ test('refused requests leave the daily total alone', async () => {
   await expectToServe();
 });
 
+const failure = { error: { code: 503, message: 'Loading model' } };
+
+test.each([
+  ...[307, 400, 401, 402, 404, 429, 500, 502, 503, 529].map(status => [
+    `a ${status}`,
+    sends(status, failure),
+    200,
+  ]),
+  ['a gateway timeout', sends(504, failure), 429],
+  ['a reply that is all thinking', replies('<think>Hm'), 429],
+  ['a connection dropped mid-call', response => response.destroy(), 429],
+  ['a timeout', holds, 429],
+])(
+  'the day counts %s only if it may be billed',
+  async (_, behaviour, status) => {
+    const { ask, provider } = await setUp({
+      RELAY_DAILY_LIMIT: '1',
+      RELAY_TIMEOUT_MS: '1000',
+    });
+    provider.next(behaviour);
+    expect((await ask()).status).toBeGreaterThan(500);
+    expect((await ask()).status).toBe(status);
+    expect((await ask()).status).toBe(429);
+  },
+);
+
+test('an outage leaves the day whole for when the provider is back', async () => {
+  const { ask, provider, expectToServe } = await setUp({
+    RELAY_DAILY_LIMIT: '1',
+  });
+  await provider.close();
+  for (let tries = 0; tries < 3; tries++) {
+    expect((await ask()).status).toBe(502);
+  }
+  const port = Number(new URL(provider.url).port);
+  await closedAfterTest(startTestProvider({ port }));
+  await expectToServe();
+  expect((await ask()).status).toBe(429);
+});
+
+test('a failed TLS handshake costs nothing', async () => {
+  const provider = await closedAfterTest(startTestProvider());
+  const { ask } = await setUp({
+    RELAY_DAILY_LIMIT: '1',
+    RELAY_PROVIDER_URL: provider.url.replace('http:', 'https:'),
+  });
+  expect([(await ask()).status, (await ask()).status]).toEqual([502, 502]);
+});
+
+test('a call is given back though others were refused meanwhile', async () => {
+  const { ask, provider, expectToServe } = await setUp({
+    RELAY_DAILY_LIMIT: '1',
+  });
+  const asking = ask();
+  const call = await provider.next(holds);
+  expect((await ask()).status).toBe(429);
+  sends(503, failure)(call.response);
+  await asking;
+  await expectToServe();
+});
+
+test("yesterday's call adds nothing to today's total", async () => {
+  const { ask, provider, expectToServe } = await setUp({
+    RELAY_DAILY_LIMIT: '1',
+  });
+  const asking = ask();
+  const call = await provider.next(holds);
+  moveClockOn(24);
+  sends(503, failure)(call.response);
+  await asking;
+  await expectToServe();
+  expect((await ask()).status).toBe(429);
+});
+
 test('past the concurrency cap a request is refused, not queued or charged', async () => {
   const { ask, provider, expectToServe } = await setUp({
     RELAY_MAX_CONCURRENT: '2',
@@ -71,7 +150,15 @@ test('past the concurrency cap a request is refused, not queued or charged', asy
 
 // These addresses are only header text: nothing connects to them.
 test.each([
-  ['no trusted proxy', '', '192.0.2.1', '192.0.2.2', 'one'],
+  ['the default on loopback', '', '192.0.2.1', '192.0.2.2', 'two'],
+  [
+    'the default and a made-up entry',
+    '',
+    '192.0.2.8, 192.0.2.1',
+    '192.0.2.9, 192.0.2.1',
+    'one',
+  ],
+  ['no trusted proxy', '0', '192.0.2.1', '192.0.2.2', 'one'],
   ['two addresses', '1', '192.0.2.1', '192.0.2.2', 'two'],
   ['a made-up first entry', '1', 'a, 192.0.2.1', '192.0.2.9, 192.0.2.1', 'one'],
   ['two proxies', '2', '192.0.2.1, 192.0.2.9', '192.0.2.2, 192.0.2.9', 'two'],

@@ -40,6 +40,9 @@ test('a listed page can read replies and refusals', async () => {
   expect(check.headers.get('Access-Control-Allow-Headers')).toBe(
     'Content-Type',
   );
+  expect(answers[2].headers.get('Access-Control-Expose-Headers')).toBe(
+    'Retry-After',
+  );
   expect(
     answers.map(({ status, headers }) => [status, headers.get(ALLOW)]),
   ).toEqual([

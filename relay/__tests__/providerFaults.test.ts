@@ -22,7 +22,7 @@ test.each([
   ['a 200 page', sends(200, `<p>${PRIVATE}`, 'text/html'), 'not a completion'],
   ['a 200 with an error', sends(200, failure), 'not a completion'],
   ['a 204', sends(204, ''), 'not a completion'],
-  ['broken JSON', sends(200, PRIVATE), 'SyntaxError'],
+  ['broken JSON', sends(200, PRIVATE), 'not a completion'],
   ['no choices', sends(200, { choices: [] }), 'not a completion'],
   ['no content', completes({ content: null }), 'empty'],
   ['blank content', replies(' \n'), 'empty'],
@@ -31,6 +31,25 @@ test.each([
     completes({ content: '' }, 'length'),
     'empty at the output cap',
   ],
+  ['only thinking', replies('<think>May, I think.</think>\n'), 'empty'],
+  ['unclosed thinking', replies('<think>May, or'), 'empty'],
+  ['thinking that the template opened', replies('May.</think>'), 'empty'],
+  [
+    'thinking up to the output cap',
+    completes({ content: '<think>\nOkay, the user' }, 'length'),
+    'empty at the output cap',
+  ],
+  [
+    'thinking in its own field alone',
+    completes({ content: '', reasoning_content: 'Okay' }, 'length'),
+    'empty at the output cap',
+  ],
+  [
+    'a thinking part alone',
+    completes({ content: [{ type: 'thinking', thinking: [] }] }),
+    'empty',
+  ],
+  ['only markup', replies('---\n###'), 'empty'],
   ['a refusal', completes({ content: 'No.', refusal: PRIVATE }), 'refusal'],
   [
     'a filtered reply',
@@ -43,6 +62,11 @@ test.each([
     'failed while writing',
   ],
   ['a reply that quotes the key', replies(PRIVATE), 'reply holds the key'],
+  [
+    'the key in bold',
+    replies(PRIVATE.replace('test', '**test**')),
+    'reply holds the key',
+  ],
   ['an answer over 1 MiB', replies('a'.repeat(2 ** 20)), 'ANSWER_TOO_LARGE'],
   [
     'a chunked answer that passes 1 MiB and goes on',

@@ -127,6 +127,15 @@ test.each(UPLOADS)('a %s upload may be dropped', async (_, headers) => {
   expect((await post(relay.url)).body).toEqual({ text: TEST_REPLY });
 });
 
+test('it outlives whatever reads its log', async () => {
+  const { relay } = await run();
+  relay.closeLog();
+  for (let asked = 0; asked < 3; asked++) {
+    expect((await post(relay.url)).body).toEqual({ text: TEST_REPLY });
+  }
+  expect(await relay.close()).toBe(0);
+});
+
 test('on SIGTERM it takes no more, answers what is under way and exits 0', async () => {
   const { relay, provider } = await run();
   const asking = post(relay.url);

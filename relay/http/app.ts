@@ -47,6 +47,7 @@ export function createApp(
         origin: settings.allowedOrigins,
         allowMethods: ['POST'],
         allowHeaders: ['Content-Type'],
+        exposeHeaders: ['Retry-After'],
         maxAge: 3600,
       }),
     );

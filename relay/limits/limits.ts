@@ -1,6 +1,6 @@
-import {
+import type {
+  RateLimiterAbstract,
   RateLimiterRes,
-  type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
 import { nameOfError } from '../log';
 import { Refused, type Reason } from '../refusal';
@@ -18,14 +18,19 @@ const retryAfter = (ms: number) => ({
   headers: { 'Retry-After': String(Math.ceil(ms / 1000)) },
 });
 
-async function spend(counter: RateLimiterAbstract, key: string, over: Reason) {
-  await counter.consume(key).catch((outcome: unknown) => {
-    if (outcome instanceof RateLimiterRes) {
-      throw new Refused(over, retryAfter(outcome.msBeforeNext));
-    }
-    refuseUncounted(outcome);
-  });
+/** Counts one, even past the limit. */
+const count = (counter: RateLimiterAbstract, key: string) =>
+  counter.penalty(key).catch(refuseUncounted);
+
+function refuseOver(limit: number, counted: RateLimiterRes, reason: Reason) {
+  if (counted.consumedPoints > limit) {
+    throw new Refused(reason, retryAfter(counted.msBeforeNext));
+  }
 }
+
+const costNothing = (error: unknown) =>
+  error instanceof Refused &&
+  (error.reason === 'daily-limit' || error.particulars.unbilled);
 
 export function createLimits(limits: Settings['limits'], store: LimitStore) {
   const hourly = store.createCounter({
@@ -39,10 +44,28 @@ export function createLimits(limits: Settings['limits'], store: LimitStore) {
     duration: 24 * HOUR_SECONDS,
   });
 
-  return {
-    admitClient: (client: string) => spend(hourly, client, 'hourly-limit'),
+  /** Counts first, so that a burst cannot pass the total, and gives back what cost nothing. */
+  async function withinDay<Result>(call: () => Promise<Result>) {
+    const started = Date.now();
+    const counted = await count(daily, 'all');
+    try {
+      refuseOver(limits.daily, counted, 'daily-limit');
+      return await call();
+    } catch (error) {
+      const sameDay = Date.now() < started + counted.msBeforeNext;
+      if (sameDay && costNothing(error)) {
+        // If this is lost, the total errs on the safe side.
+        await daily.reward('all').catch(() => {});
+      }
+      throw error;
+    }
+  }
 
-    /** Only calls that go to the provider count towards the daily total. */
+  return {
+    async admitClient(client: string) {
+      refuseOver(limits.hourly, await count(hourly, client), 'hourly-limit');
+    },
+
     async withinBudget<Result>(call: () => Promise<Result>) {
       const release = await store
         .takeSlot(limits.concurrent)
@@ -51,8 +74,7 @@ export function createLimits(limits: Settings['limits'], store: LimitStore) {
         throw new Refused('busy', retryAfter(1000));
       }
       try {
-        await spend(daily, 'all', 'daily-limit');
-        return await call();
+        return await withinDay(call);
       } finally {
         await release();
       }

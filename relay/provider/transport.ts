@@ -1,36 +1,39 @@
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
-import type { ClientOptions } from 'openai';
+import { nameOfError } from '../log';
 import { readBody } from '../readBody';
+import { providerFault } from '../refusal';
 import type { Settings } from '../settings';
 
 const LARGEST_ANSWER_BYTES = 1024 * 1024;
 /** Many servers drop an idle connection at 5 s, and a call sent just then would fail. */
 const IDLE_MS = 4000;
+/** A gateway that gave up waiting may have left the model running, and billing. */
+const GATEWAY_TIMEOUTS = [504, 524];
 
-async function responseFrom(answer: IncomingMessage) {
-  const body = await readBody(answer, LARGEST_ANSWER_BYTES);
+async function bodyOf(answer: IncomingMessage) {
+  const status = answer.statusCode ?? 0;
+  if (status >= 300) {
+    answer.destroy();
+    throw providerFault(`HTTP ${status}`, !GATEWAY_TIMEOUTS.includes(status));
+  }
+  const body = await readBody(answer, LARGEST_ANSWER_BYTES).catch(error => {
+    throw providerFault(nameOfError(error));
+  });
   if (body === undefined) {
     answer.destroy();
-    throw Object.assign(new Error('The answer is too large.'), {
-      code: 'ANSWER_TOO_LARGE',
-    });
+    throw providerFault('ANSWER_TOO_LARGE');
   }
-  return new Response(body || null, {
-    status: answer.statusCode,
-    headers: { 'Content-Type': answer.headers['content-type'] ?? '' },
-  });
+  return body;
 }
 
 /**
- * The client library's `fetch`. It replaces the library's headers, which take in
- * OPENAI_* variables and describe this machine, follows no redirect, and bounds the answer.
+ * Posts a chat call once, since a retry is paid for twice, and resolves to the body of
+ * a 2xx answer. It follows no redirect.
  */
-export function createTransport({
-  url,
-  key,
-}: Settings['provider']): ClientOptions['fetch'] {
-  const protocol = url.startsWith('https:') ? https : http;
+export function createTransport({ url, key }: Settings['provider']) {
+  const secure = url.startsWith('https:');
+  const protocol = secure ? https : http;
   const agent = new protocol.Agent({ keepAlive: true, timeout: IDLE_MS });
   const headers = {
     Accept: 'application/json',
@@ -39,12 +42,24 @@ export function createTransport({
     'User-Agent': 'country-visit-tracker-relay',
     ...(key && { Authorization: `Bearer ${key}` }),
   };
-  return (endpoint, { method, body, signal } = {}) =>
+  return (call: object, signal: AbortSignal) =>
     new Promise<IncomingMessage>((resolve, reject) => {
-      const options = { method, headers, agent, signal: signal ?? undefined };
-      protocol
-        .request(String(endpoint), options, resolve)
-        .on('error', reject)
-        .end(body);
-    }).then(responseFrom);
+      const options = { method: 'POST', headers, agent, signal };
+      let reached = false;
+      const request = protocol
+        .request(`${url}/chat/completions`, options, resolve)
+        .on('socket', socket => {
+          reached = request.reusedSocket;
+          if (!reached) {
+            socket.once(
+              secure ? 'secureConnect' : 'connect',
+              () => (reached = true),
+            );
+          }
+        })
+        .on('error', error =>
+          reject(providerFault(nameOfError(error), !reached)),
+        );
+      request.end(JSON.stringify(call));
+    }).then(bodyOf);
 }

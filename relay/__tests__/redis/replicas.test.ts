@@ -1,7 +1,7 @@
 import { connectRedisStore } from '../../limits/redisStore';
 import { closedAfterTest, eventually, setUp } from '../support/harness';
 import { startRedis } from '../support/redisServer';
-import { holds, replies } from '../support/testProvider';
+import { holds, replies, sends } from '../support/testProvider';
 
 async function twoReplicas(settings = {}) {
   const redis = await closedAfterTest(startRedis());
@@ -29,6 +29,14 @@ test.each([
   expect(provider.calls).toHaveLength(15);
   const refused = answers.filter(answer => answer.body.error?.includes(words));
   expect(refused.map(answer => answer.status)).toEqual(Array(25).fill(429));
+});
+
+test('a call that one replica gives back, the other can make', async () => {
+  const { one, two, provider } = await twoReplicas({ RELAY_DAILY_LIMIT: '1' });
+  provider.next(sends(503, {}));
+  expect((await one.ask()).status).toBe(502);
+  await two.expectToServe();
+  expect((await one.ask()).status).toBe(429);
 });
 
 test('the concurrency cap is shared', async () => {

@@ -30,6 +30,8 @@ export async function startRelayProcess(
   return {
     url,
     output: () => output,
+    /** As when `head` or a log shipper at the other end of the pipe exits. */
+    closeLog: () => child.stdout.destroy(),
     /** Resolves to the exit code. */
     async close(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
       child.kill(signal);

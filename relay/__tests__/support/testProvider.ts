@@ -53,14 +53,18 @@ export const stallsMidBody: Behaviour = response =>
     .write('{"choices":[');
 
 /** An OpenAI-compatible chat endpoint on a free loopback port. It replies TEST_REPLY unless told otherwise. */
-export async function startTestProvider({ record = true } = {}) {
+export async function startTestProvider({
+  record = true,
+  base = '/v1',
+  port = 0,
+} = {}) {
   const calls: ProviderCall[] = [];
   const script: ((call: ProviderCall) => void)[] = [];
 
   const server = createServer(async (request, response) => {
     const closed = once(response, 'close');
     const body = await json(request).catch(() => undefined);
-    if (!body || request.url !== '/v1/chat/completions') {
+    if (!body || request.url !== `${base}/chat/completions`) {
       return sends(404, { error: { message: 'Not a chat call.' } })(response);
     }
     const { url: path, headers } = request;
@@ -71,11 +75,11 @@ export async function startTestProvider({ record = true } = {}) {
     const scripted = script.shift();
     return scripted ? scripted(call) : replies(TEST_REPLY)(response);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(port, '127.0.0.1'), 'listening');
 
   return {
     /** The value for RELAY_PROVIDER_URL. */
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}${base}`,
     calls,
     /** Sets how the next call is treated, and resolves when that call arrives. */
     next: (behaviour: Behaviour) =>
