@@ -77,6 +77,70 @@ test('Enter sends, and the latest reply stays in view', async ({ page }) => {
   await expect(field(page)).toBeFocused();
 });
 
+test.describe('a long chat', () => {
+  const lines = name =>
+    Array.from({ length: 60 }, (_, n) => `${name}, line ${n}`).join('\n');
+  const chatOf = name => ({
+    iso2: 'PE',
+    messages: ['Hello', lines('Older'), `Ask ${name}`, lines(name)],
+  });
+  const scrollUp = page =>
+    page
+      .getByTestId('transcript')
+      .evaluate(list => (list.scrollTop = list.scrollHeight));
+
+  /** That the bubble's first line is just inside the top of the list. */
+  const expectFromItsStart = (page, text) =>
+    expect
+      .poll(async () => {
+        const list = await page.getByTestId('transcript').boundingBox();
+        const bubble = await page
+          .getByTestId(/^message-/)
+          .filter({ hasText: text })
+          .boundingBox();
+        return Math.round(bubble.y - list.y);
+      })
+      .toBe(16);
+
+  test('shows its newest message from the first line, wherever it was scrolled', async ({
+    page,
+  }) => {
+    const chats = [chatOf('First'), chatOf('Second')];
+    await openWith(page, { chats }, '/assistant');
+    await expectFromItsStart(page, 'Second, line 0');
+    await scrollUp(page);
+    await page.getByTestId('tab-Assistant').tap();
+    await expectFromItsStart(page, 'Second, line 0');
+
+    await scrollUp(page);
+    await button(page, 'History').tap();
+    await page.getByTestId('chat').filter({ hasText: 'Hello' }).nth(1).tap();
+    await expectFromItsStart(page, 'First, line 0');
+
+    await page.evaluate(() =>
+      localStorage.setItem('ASSISTANT_STAND_IN', 'refusal'),
+    );
+    for (const text of ['One', 'Two']) {
+      await scrollUp(page);
+      await field(page).fill(text);
+      await button(page, 'Send').tap();
+      await expect(
+        page.getByTestId('message-user').filter({ hasText: text }),
+      ).toBeInViewport({ ratio: 1 });
+    }
+    await expect(button(page, 'Retry')).toHaveCount(2);
+
+    await page.evaluate(() => localStorage.removeItem('ASSISTANT_STAND_IN'));
+    await page
+      .getByTestId('transcript')
+      .evaluate(list => (list.scrollTop = 90));
+    await button(page, 'Retry').last().tap();
+    await expect(shown(page, /This is a sample reply/)).toBeInViewport({
+      ratio: 1,
+    });
+  });
+});
+
 test('swiping a chat in the history deletes it', async ({ page }) => {
   await openWith(page, TRAVELLER, '/assistant');
   await button(page, 'History').tap();
@@ -105,6 +169,7 @@ test.describe('with a relay', () => {
         RELAY_MODEL: 'test-model',
         RELAY_PORT: String(RELAY_PORT),
         RELAY_ALLOWED_ORIGINS: site,
+        RELAY_DAILY_LIMIT: '1',
       },
       () => {},
     );
@@ -121,6 +186,12 @@ test.describe('with a relay', () => {
       const prompt = JSON.stringify(provider.calls[1].body.messages);
       expect(prompt).toMatch(/Japan.*Best time to visit Peru\?/);
       expect(prompt).not.toMatch(/Inca Trail|2024-/);
+
+      await field(page).fill('And Chile?');
+      await button(page, 'Send').tap();
+      await expect(page.getByRole('timer')).toHaveText(
+        /reached its limit\. Try again in 2[34]:\d\d:\d\d/,
+      );
     } finally {
       await relay.close();
       await provider.close();
