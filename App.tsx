@@ -4,6 +4,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { LoadingSign } from './src/components/common/LoadingSign';
 import { StorageProblemScreen } from './src/components/common/StorageProblemScreen';
 import { ToastHost } from './src/components/common/toast';
 import { WriteNotice } from './src/components/common/WriteNotice';
@@ -28,6 +29,7 @@ function Page() {
     <GestureHandlerRootView style={styles.page}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {phase === 'ready' && <RootStack />}
+        {phase === 'slow' && <LoadingSign />}
         {typeof phase === 'object' && (
           <StorageProblemScreen problem={phase.problem} onRetry={startApp} />
         )}
@@ -47,15 +49,13 @@ function ThemedPage() {
 }
 
 export default function App() {
-  const starting = useLifecycle(state => state.phase === 'starting');
-  useEffect(() => {
-    // The browser starts it earlier, and Android can mount the app twice in one process.
-    if (starting) {
-      void startApp();
-    }
-  }, [starting]);
+  // The browser starts it earlier, and Android can mount the app twice in one process.
+  useEffect(() => void startApp(), []);
   // Nothing is drawn until the theme is known, so that the first frame has the right one.
-  return starting ? null : <ThemedPage />;
+  const drawn = useLifecycle(
+    state => state.lookKnown || state.phase === 'slow',
+  );
+  return drawn && <ThemedPage />;
 }
 
 const useStyles = themedStyles(palette => ({

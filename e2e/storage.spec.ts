@@ -35,10 +35,14 @@ test('a write that the browser refuses keeps the sheet, and changes nothing', as
   await button(page, 'Stamp visit').tap();
   await page.getByLabel('Note').fill('Paris');
   await worker.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = () => {
-      IDBObjectStore.prototype.put = put;
-      throw new DOMException('Full', 'QuotaExceededError');
+    const { write } = FileSystemSyncAccessHandle.prototype;
+    let writes = 0;
+    // Part of the way through the commit.
+    FileSystemSyncAccessHandle.prototype.write = function (...args) {
+      if (++writes === 5) {
+        throw new DOMException('Full', 'QuotaExceededError');
+      }
+      return write.apply(this, args);
     };
   });
   await button(page, 'Save').tap();

@@ -1,10 +1,15 @@
 // Made-up journals, as SQLite files, for screenshots, browser tests and benchmarks.
-import type { Page } from '@playwright/test';
-import Database from 'better-sqlite3';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { DatabaseSync } from '@photostructure/sqlite';
 import { MIGRATIONS } from '../src/db/migrations';
+import { titleFor } from '../src/domain/chat';
+
+export { storedFile } from './browserStorage';
 
 export interface SampleJournal {
-  stamps?: [iso2: string, date: string, note?: string][];
+  stamps?: [iso2: string, date: string, note?: string, precision?: string][];
   wishes?: string[];
   /** Questions and replies in turn. */
   chats?: { iso2: string | null; messages: string[] }[];
@@ -13,21 +18,41 @@ export interface SampleJournal {
 }
 
 export function journalFile(journal: SampleJournal) {
-  const database = new Database(':memory:');
+  const folder = mkdtempSync(path.join(tmpdir(), 'journal-'));
+  const file = path.join(folder, 'journal.db');
+  const database = new DatabaseSync(file);
   const time = '2025-01-01T12:00:00.000Z';
-  const insert = (table: string, ...values: unknown[]) =>
+  const insert = (table: string, ...values: (string | null)[]) =>
     database
       .prepare(`INSERT INTO ${table} VALUES (${values.map(() => '?')})`)
-      .run(values);
+      .run(...values);
 
+  database.exec(`BEGIN; PRAGMA user_version = ${MIGRATIONS.length}`);
   database.exec(MIGRATIONS.flat().join(';'));
-  database.pragma(`user_version = ${MIGRATIONS.length}`);
-  journal.stamps?.forEach(([iso2, date, note = null], n) =>
-    insert('stamps', null, `stamp-${n}`, iso2, date, note, time, time, 'day'),
+  journal.stamps?.forEach(([iso2, date, note = null, precision = 'day'], n) =>
+    insert(
+      'stamps',
+      null,
+      `stamp-${n}`,
+      iso2,
+      date,
+      note,
+      time,
+      time,
+      precision,
+    ),
   );
   journal.wishes?.forEach(iso2 => insert('wishes', iso2, time));
   journal.chats?.forEach(({ iso2, messages }, n) => {
-    insert('conversations', null, `chat-${n}`, iso2, messages[0], time, time);
+    insert(
+      'conversations',
+      null,
+      `chat-${n}`,
+      iso2,
+      titleFor(messages[0]),
+      time,
+      time,
+    );
     messages.forEach((text, m) =>
       insert(
         'messages',
@@ -46,44 +71,11 @@ export function journalFile(journal: SampleJournal) {
   database
     .prepare('UPDATE settings SET theme = ?, language = ?')
     .run(journal.theme ?? 'system', journal.language ?? 'system');
-  return database.serialize();
-}
-
-/** Puts a file where the browser build keeps its database, or with none reads the one there. */
-export async function storedFile(page: Page, file?: Buffer, site = '') {
-  // A page of the same origin that does not start the app.
-  await page.goto(`${site}/icon.svg`);
-  const base64 = await page.evaluate(
-    given =>
-      new Promise<string>(resolve => {
-        const opening = indexedDB.open('country-visit-tracker');
-        opening.onupgradeneeded = () =>
-          opening.result.createObjectStore('files');
-        opening.onsuccess = () => {
-          const transaction = opening.result.transaction('files', 'readwrite');
-          const files = transaction.objectStore('files');
-          if (given !== undefined) {
-            files.put(
-              Uint8Array.from(atob(given), char => char.charCodeAt(0)),
-              'journal.db',
-            );
-          }
-          const reading = files.get('journal.db');
-          transaction.oncomplete = () => {
-            opening.result.close();
-            resolve(
-              btoa(
-                Array.from<number, string>(reading.result, byte =>
-                  String.fromCharCode(byte),
-                ).join(''),
-              ),
-            );
-          };
-        };
-      }),
-    file?.toString('base64'),
-  );
-  return Buffer.from(base64, 'base64');
+  database.exec('COMMIT');
+  database.close();
+  const bytes = readFileSync(file);
+  rmSync(folder, { recursive: true });
+  return bytes;
 }
 
 export const TRAVELLER: SampleJournal = {

@@ -8,8 +8,9 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import App from '../App';
 import { standInRelay } from '../src/api/standIn';
-import { useLifecycle } from '../src/store/lifecycle';
+import { i18n } from '../src/i18n/i18n';
 import { device } from './device';
+import { forgetStores } from './memory';
 import { forgetOpenFiles } from './nativeSqlite';
 
 const TODAY = '2026-03-15';
@@ -28,9 +29,11 @@ export async function wait(ms = 0) {
   }
 }
 
+/** Begins from the disk alone. */
 export async function launchApp() {
   forgetOpenFiles();
-  useLifecycle.setState(useLifecycle.getInitialState());
+  forgetStores();
+  await i18n.changeLanguage('en');
   render(<App />);
   await wait();
 }

@@ -6,6 +6,7 @@ const factory = () => ({
   online: true,
   /** How the relay behaves: a mode of the stand-in. */
   relayMode: 'instant',
+  log: [],
 });
 
 const listeners = new Set();

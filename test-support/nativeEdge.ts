@@ -13,6 +13,11 @@ NativeModules.SQLite = nativeSqlite;
 delete Intl.PluralRules;
 delete Intl.Segmenter;
 
+jest.mock('zustand/vanilla', () => ({
+  createStore: require('./memory').listing(
+    jest.requireActual('zustand/vanilla').createStore,
+  ),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
@@ -61,6 +66,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('../src/api/buildSettings', () => ({
   buildSettings: { relayAddress: 'https://relay.test' },
 }));
+
+// The app's log of failures, which many tests cause on purpose.
+const { warn } = console;
+console.warn = (line, ...more) =>
+  /^Failed (write|read|launch|file)/.test(line)
+    ? device.log.push(line)
+    : warn(line, ...more);
 
 beforeEach(() => {
   device.reset();

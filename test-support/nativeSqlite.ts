@@ -1,9 +1,9 @@
-// NativeModules.SQLite on better-sqlite3: the storage library's own JavaScript runs above
+// NativeModules.SQLite in Node: the storage library's own JavaScript runs above
 // it, and real SQLite with a real file below.
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import Database from 'better-sqlite3';
+import { DatabaseSync } from '@photostructure/sqlite';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'journal-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -39,7 +39,7 @@ export const disk = {
 
   /** Reads or writes behind the app's back. */
   run(sql, ...params) {
-    const own = new Database(disk.file);
+    const own = new DatabaseSync(disk.file);
     try {
       return execute(own, { sql, params }).rows;
     } finally {
@@ -49,10 +49,8 @@ export const disk = {
 };
 
 function execute(database, { sql, params }) {
-  const statement = database.prepare(sql);
-  return statement.reader
-    ? { rows: statement.all(params), rowsAffected: 0 }
-    : { rows: [], rowsAffected: statement.run(params).changes };
+  const rows = database.prepare(sql).all(...params);
+  return { rows: rows.map(row => ({ ...row })) };
 }
 
 function runBatch(statements) {
@@ -68,26 +66,33 @@ function runBatch(statements) {
   });
 }
 
+function disconnect() {
+  connection?.close();
+  connection = undefined;
+}
+
 export const nativeSqlite = {
   async open(_options, opened, failed) {
     await null;
-    connection?.close();
-    connection = new Database(disk.file);
+    disconnect();
+    // As on a phone: foreign keys start off, and a new file gets its journal mode.
+    connection = new DatabaseSync(disk.file, {
+      enableForeignKeyConstraints: false,
+    });
     try {
-      // As on a phone: a new file gets its journal mode, and foreign keys start off.
-      if (connection.pragma('page_count', { simple: true }) === 0) {
-        connection.pragma(`journal_mode = ${disk.journalMode}`);
+      if (connection.prepare('PRAGMA page_count').get().page_count === 0) {
+        connection.exec(`PRAGMA journal_mode = ${disk.journalMode}`);
       }
-      connection.pragma('foreign_keys = OFF');
-      connection.pragma('synchronous = OFF');
+      connection.exec('PRAGMA synchronous = OFF');
     } catch ({ message }) {
+      disconnect();
       return failed(message);
     }
     opened();
   },
   async close(_options, closed) {
     await null;
-    connection.close();
+    disconnect();
     closed();
   },
   async backgroundExecuteSqlBatch({ executes }, done) {

@@ -10,12 +10,33 @@
     <link rel="icon" href="/icon.svg" />
     <link rel="stylesheet" href="./page.css" />
     <script>
-      // AsyncStorage's copy of the theme, so that even the empty page has its colour.
-      document.documentElement.dataset.scheme = localStorage.getItem('theme');
+      {
+        // AsyncStorage's copy of the settings, for the page until the app's code arrives.
+        const page = document.documentElement;
+        const locale = localStorage.getItem('language') ?? navigator.language;
+        page.dataset.scheme = localStorage.getItem('theme');
+        if (/^(zh|yue)\b/.test(locale)) {
+          page.lang = /^(?!.*Hans).*(Hant|TW|HK|MO|yue)/.test(locale)
+            ? 'zh-Hant'
+            : 'zh-Hans';
+        }
+        addEventListener(
+          'error',
+          ({ target }) =>
+            target.tagName === 'SCRIPT' && page.classList.add('failed'),
+          true,
+        );
+      }
     </script>
   </head>
   <body>
     <main id="root"></main>
+    <div id="sign" role="status">
+      <p class="waiting">{{opening}}</p>
+      <h1 class="failure">{{download}}</h1>
+      <p class="failure">{{downloadDetail}}</p>
+      <button class="failure" onclick="location.reload()">{{retry}}</button>
+    </div>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

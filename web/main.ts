@@ -2,4 +2,7 @@ import { startApp } from '../src/store/lifecycle';
 
 // First, so that the database opens while the screens' code is still loading.
 void startApp();
-void import('./runApp');
+import('./runApp').then(
+  () => document.getElementById('sign')?.remove(),
+  () => document.documentElement.classList.add('failed'),
+);

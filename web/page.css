@@ -34,6 +34,42 @@ body {
   }
 }
 
+/* Until the app's code arrives, or if it does not. */
+#sign {
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  padding: 16px;
+  font-family: system-ui, sans-serif;
+  text-align: center;
+}
+#sign h1 {
+  margin: 0;
+  font-size: 1.125rem;
+}
+#sign button {
+  min-height: 48px;
+  padding: 0 24px;
+  font: inherit;
+}
+#sign .waiting {
+  animation: unseen 1s step-end;
+}
+@keyframes unseen {
+  from {
+    visibility: hidden;
+  }
+}
+.failed .waiting,
+html:not(.failed) .failure,
+html:not([lang='en']) #sign [lang='en'],
+html:not([lang='zh-Hant']) #sign [lang='zh-Hant'],
+html:not([lang='zh-Hans']) #sign [lang='zh-Hans'] {
+  display: none;
+}
+
 /* Grows with its text, as a phone's multiline field does. */
 textarea {
   field-sizing: content;

@@ -84,9 +84,8 @@ const resolution: Plugin = {
     },
     optimizeDeps: {
       extensions: ['.jsx'],
-      // The scan at start-up does not look inside workers.
-      include: ['sql.js', 'idb-keyval'],
-      exclude: ['@env'],
+      // SQLite finds its WebAssembly file beside its own.
+      exclude: ['@env', '@sqlite.org/sqlite-wasm'],
       rolldownOptions: {
         moduleTypes,
         resolve: { extensions },

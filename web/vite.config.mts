@@ -1,12 +1,13 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
+import { launchSign } from './launchSign.mts';
 import { projectRoot, reactNativeWeb } from './reactNativeWeb.mts';
 import { staticPages } from './staticPages.mts';
 
 export default defineConfig({
   root: import.meta.dirname,
   cacheDir: path.join(projectRoot, 'node_modules/.vite'),
-  plugins: [reactNativeWeb(), staticPages()],
+  plugins: [reactNativeWeb(), launchSign, staticPages()],
   // Stamps are stored by origin, so another port would show an empty journal.
   server: { strictPort: true },
   build: {

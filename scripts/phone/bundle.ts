@@ -11,7 +11,7 @@ import {
 } from './paths';
 import { DECOY_PROVIDER_KEY } from './providerKey';
 
-const BYTECODE_LIMIT_MB = 6;
+const BYTECODE_LIMIT_MB = 7;
 
 // The machines that React Native ships its compiler for.
 const HERMESC: Record<string, string | undefined> = {

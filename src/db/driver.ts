@@ -1,3 +1,5 @@
+export const DATABASE_NAME = 'journal.db';
+
 export type SqlValue = string | number | null;
 export type Statement = [sql: string, params?: SqlValue[]];
 
@@ -7,6 +9,8 @@ export interface SqlDriver {
   query(sql: string, params?: SqlValue[]): Promise<unknown[]>;
   /** Stores all of the statements or none. */
   transact(statements: Statement[]): Promise<void>;
+  /** Removes what may hold deleted text outside the database file. */
+  dropOldCopies(): Promise<unknown>;
   close(): Promise<void>;
 }
 

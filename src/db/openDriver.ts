@@ -2,7 +2,7 @@ import SQLite, {
   type ResultSet,
   type SQLiteDatabase,
 } from 'react-native-sqlite-storage';
-import type { SqlDriver, Statement } from './driver';
+import { DATABASE_NAME, type SqlDriver, type Statement } from './driver';
 
 // The library has this method; its published types do not.
 type Database = SQLiteDatabase & {
@@ -17,25 +17,29 @@ export async function openDriver(): Promise<SqlDriver> {
   const database = (await new Promise<SQLiteDatabase>((resolve, reject) => {
     // On iOS, the default location is a folder that iCloud leaves out.
     SQLite.openDatabase(
-      { name: 'journal.db', location: 'default' },
+      { name: DATABASE_NAME, location: 'default' },
       resolve,
       reject,
     );
   })) as Database;
 
+  const query: SqlDriver['query'] = (sql, params = []) =>
+    new Promise((resolve, reject) => {
+      // Outside a transaction the result is the first argument, whatever the types say.
+      const done = (result: unknown) =>
+        resolve((result as ResultSet).rows.raw());
+      database.executeSql(sql, params, done, reject);
+    });
+
   return {
-    query: (sql, params = []) =>
-      new Promise((resolve, reject) => {
-        // Outside a transaction the result is the first argument, whatever the types say.
-        const done = (result: unknown) =>
-          resolve((result as ResultSet).rows.raw());
-        database.executeSql(sql, params, done, reject);
-      }),
+    query,
     // Not transaction(): an await inside it commits the first statement and drops the rest.
     transact: statements =>
       new Promise((resolve, reject) =>
         database.sqlBatch(statements, resolve, reject),
       ),
+    // secure_delete zeroes the text, but a write-ahead log still holds old pages.
+    dropOldCopies: () => query('PRAGMA wal_checkpoint(TRUNCATE)'),
     close: () =>
       new Promise(resolve => {
         // The library refuses to close until a failed statement has left its queue.

@@ -1,14 +1,16 @@
-import { sqliteWorker } from './browser/sqliteWorker.web';
-import type { SqlDriver } from './driver';
 import { StorageError } from '../domain/storageProblem';
+import { sqliteWorker } from './browser/connection.web';
+import type { SqlDriver } from './driver';
 
 export async function openDriver(): Promise<SqlDriver> {
-  if (!(await sqliteWorker.open())) {
+  const sqlite = await sqliteWorker();
+  if (!(await sqlite.open())) {
     throw new StorageError('busy');
   }
   return {
-    query: (sql, params) => sqliteWorker.query(sql, params),
-    transact: statements => sqliteWorker.transact(statements),
-    close: () => sqliteWorker.close(),
+    query: (sql, params) => sqlite.query(sql, params),
+    transact: statements => sqlite.transact(statements),
+    dropOldCopies: () => sqlite.deleteReleasedCopy(),
+    close: () => sqlite.close(),
   };
 }

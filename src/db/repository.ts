@@ -5,4 +5,7 @@ import type { SettingsTable } from './sqlite/settingsTable';
 /** Every write is atomic and can be repeated with the same result. */
 export interface Repository extends JournalTables, ChatTables, SettingsTable {
   eraseAll(): Promise<void>;
+  /** After an erase, removes what may still hold its text. */
+  dropOldCopies(): Promise<unknown>;
+  close(): Promise<void>;
 }

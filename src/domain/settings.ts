@@ -1,4 +1,4 @@
-import type { Continent } from './catalogue';
+import { CONTINENTS, type Continent } from './catalogue';
 import { LANGUAGES } from './language';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
@@ -17,3 +17,22 @@ export const DEFAULT_SETTINGS: Settings = {
   pickerContinent: 'any',
   pickerExcludeVisited: true,
 };
+
+export const SETTING_CHOICES = {
+  theme: THEME_CHOICES,
+  language: LANGUAGE_CHOICES,
+  pickerContinent: ['any', ...CONTINENTS],
+  pickerExcludeVisited: [true, false],
+} as const;
+
+/** What is stored, with the default in place of anything missing or unknown. */
+export function knownSettings(stored: Record<string, unknown>) {
+  return Object.fromEntries(
+    Object.entries(DEFAULT_SETTINGS).map(([name, fallback]) => [
+      name,
+      SETTING_CHOICES[name as keyof Settings].find(
+        choice => choice === stored[name],
+      ) ?? fallback,
+    ]),
+  ) as unknown as Settings;
+}

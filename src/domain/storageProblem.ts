@@ -1,4 +1,5 @@
-export type StorageProblem = 'corrupt' | 'newer' | 'busy' | 'unavailable';
+export type StorageProblem =
+  'corrupt' | 'newer' | 'busy' | 'download' | 'unavailable';
 
 export class StorageError extends Error {
   constructor(readonly problem: StorageProblem) {
@@ -12,7 +13,7 @@ export function problemBehind(error: unknown): StorageProblem {
     return error.problem;
   }
   const { message } = Object(error);
-  return /not a database|malformed|corrupt|no such (table|column)/i.test(
+  return /not a database|an SQLite3 (db|database)|malformed|corrupt|no such (table|column)/i.test(
     message,
   )
     ? 'corrupt'

@@ -10,10 +10,7 @@ export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 const ignore = () => undefined;
 
 export async function loadStartupLook() {
-  useSettings.setState({
-    ...DEFAULT_SETTINGS,
-    ...(await readStartupCopy().catch(ignore)),
-  });
+  await readStartupCopy().then(useSettings.setState, ignore);
 }
 
 export async function loadSettings() {

@@ -12,7 +12,7 @@ import { newerFeaturesIn, sqlIn } from './sql';
 const NOT_FOR_A_PHONE = [
   /^(relay|web|scripts|bench|e2e|test-support|\.storybook)\//,
   /^src\/.*(\.(web|worker|stories|test)\.|__tests__|stand-?in|memory)/i,
-  /node_modules\/(react-dom|react-native-web|sql\.js|idb-keyval|comlink)\//,
+  /node_modules\/(react-dom|react-native-web|@sqlite\.org|comlink)\//,
   /node_modules\/(@?hono|openai|ioredis|rate-limiter-flexible|@?storybook)\//,
 ];
 

@@ -26,6 +26,7 @@ test.each(['WAL', 'PERSIST', 'TRUNCATE'])(
     }
     expect(disk.bytes().includes('secret')).toBe(true);
     await repository.eraseAll();
+    await repository.dropOldCopies();
     expect(disk.bytes().includes('secret')).toBe(false);
     await driver.close();
   },

@@ -1,92 +1,121 @@
-// SQLite for the browser: sql.js in memory, with the whole file put in IndexedDB at each commit.
+// SQLite for the browser: its makers' WebAssembly build, on a file in the origin's private folder.
+import initSqlite, {
+  type Database,
+  type SAHPoolUtil,
+  type Sqlite3Static,
+} from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
-import { createStore, get, set } from 'idb-keyval';
-import initSqlJs, { type Database } from 'sql.js';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import { CONNECTION_PRAGMAS, type SqlValue, type Statement } from '../driver';
+import { DATABASE_NAME, type SqlValue, type Statement } from '../driver';
+import {
+  deleteReleasedCopy,
+  moveReleasedCopy,
+  readReleasedCopy,
+} from './releasedCopy.worker';
 
-const FILE_NAME = 'journal.db';
-/** After a reload, the old page takes a moment to let go of the lock. */
-const LOCK_WAIT_MS = 1500;
+const PATH = `/${DATABASE_NAME}`;
+/** The database and its rollback journal. */
+const FILE_COUNT = 2;
+/** After a reload, the old page takes a moment to let go of the lock, and then of the files. */
+const HANDOVER_MS = 1500;
+const POOL_OPTIONS = {
+  directory: 'journal',
+  initialCapacity: FILE_COUNT,
+  // Without this, failing to open the files deletes them.
+  preserveOnInitFailure: true,
+  forceReinitIfPreviouslyFailed: true,
+};
 
-const files = createStore('country-visit-tracker', 'files');
-const engine = initSqlJs({ locateFile: () => wasmUrl });
-let database: Database;
+// The ways of storing that are not used would each start a worker, or warn that they cannot.
+Object.assign(globalThis, {
+  sqlite3ApiConfig: {
+    disable: { vfs: { kvvfs: true, opfs: true, 'opfs-wl': true } },
+  },
+});
+const loading = initSqlite();
+let sqlite: Sqlite3Static;
 let ownsFile = false;
+let pool: SAHPoolUtil;
+let database: Database;
 
-/** Each tab has its own copy in memory, so only one may ever write. It keeps the lock for life. */
+/** Only one tab can have the file open. It keeps the lock for life. */
 function claimFile() {
   return new Promise<boolean>(resolve => {
     navigator.locks
-      .request(FILE_NAME, { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
-        resolve(true);
-        return new Promise(() => {});
-      })
+      .request(
+        DATABASE_NAME,
+        { signal: AbortSignal.timeout(HANDOVER_MS) },
+        () => {
+          resolve(true);
+          return new Promise(() => {});
+        },
+      )
       .catch(() => resolve(false));
   });
 }
 
-async function loadStoredFile() {
-  const [sqlite, bytes] = await Promise.all([
-    engine,
-    get<Uint8Array>(FILE_NAME, files),
-  ]);
-  database = new sqlite.Database(bytes);
-}
-
-const restorePragmas = () =>
-  CONNECTION_PRAGMAS.forEach(pragma => database.run(pragma));
-
-// One call at a time, so that no read sees a commit before it is stored.
-let queue: Promise<unknown> = Promise.resolve();
-function inTurn<Args extends unknown[], Result>(
-  job: (...args: Args) => Promise<Result>,
-) {
-  return (...args: Args) => {
-    const result = queue.then(() => job(...args));
-    queue = result.catch(() => {});
-    return result;
-  };
+async function openPool(deadline = Date.now() + HANDOVER_MS) {
+  try {
+    pool = await sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
+  } catch (error) {
+    const held = Object(error).name === 'NoModificationAllowedError';
+    if (!held || Date.now() > deadline) {
+      throw error;
+    }
+    await new Promise(resolve => setTimeout(resolve, 50));
+    await openPool(deadline);
+  }
+  await pool.reserveMinimumCapacity(FILE_COUNT);
 }
 
 const api = {
+  load: async () => void (sqlite = await loading),
+
   /** False when another tab has the file. */
-  open: inTurn(async () => {
+  async open() {
     ownsFile ||= await claimFile();
     if (ownsFile) {
-      await loadStoredFile();
+      const [released] = await Promise.all([readReleasedCopy(), openPool()]);
+      if (released) {
+        await moveReleasedCopy(released, pool, PATH);
+      }
+      database = new pool.OpfsSAHPoolDb(PATH);
+      // With no other reader, SQLite need not look at the file again before each statement.
+      database.exec('PRAGMA locking_mode = EXCLUSIVE');
     }
     return ownsFile;
-  }),
+  },
 
-  query: inTurn(async (sql: string, params?: SqlValue[]) =>
-    database
-      .exec(sql, params)
-      .flatMap(({ columns, values }) =>
-        values.map(row =>
-          Object.fromEntries(columns.map((name, i) => [name, row[i]])),
-        ),
-      ),
-  ),
+  query: (sql: string, params?: SqlValue[]) =>
+    database.selectObjects(sql, params?.length ? params : undefined),
 
-  transact: inTurn(async (statements: Statement[]) => {
+  transact(statements: Statement[]) {
     try {
-      database.run('BEGIN');
-      statements.forEach(([sql, params]) => database.run(sql, params));
-      database.run('COMMIT');
-      await set(FILE_NAME, database.export(), files);
+      database.exec('BEGIN');
+      statements.forEach(([sql, params]) => api.query(sql, params));
+      database.exec('COMMIT');
     } catch (error) {
-      // Memory may now be ahead of what is stored.
-      database.close();
-      await loadStoredFile();
-      restorePragmas();
+      // A full disk ends the transaction itself, and a second rollback would hide the cause.
+      if (!sqlite.capi.sqlite3_get_autocommit(database)) {
+        database.exec('ROLLBACK');
+      }
       throw error;
     }
-    // An export reopens the connection.
-    restorePragmas();
-  }),
+  },
 
-  close: inTurn(async () => database.close()),
+  deleteReleasedCopy,
+
+  close: () => database.close(),
+
+  /** A damaged file may never have left IndexedDB. */
+  readFile: () =>
+    pool.getFileNames().includes(PATH)
+      ? pool.exportFile(PATH)
+      : readReleasedCopy(),
+
+  async deleteFile() {
+    await deleteReleasedCopy();
+    pool.getFileNames().forEach(name => pool.unlink(name));
+  },
 };
 
 export type SqliteWorker = typeof api;

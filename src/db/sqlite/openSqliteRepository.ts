@@ -21,8 +21,8 @@ export async function openSqliteRepository(
     ...chatTables(driver),
     ...settingsTable(driver),
 
-    async eraseAll() {
-      await driver.transact([
+    eraseAll: () =>
+      driver.transact([
         ['DELETE FROM stamps'],
         ['DELETE FROM wishes'],
         ['DELETE FROM messages'],
@@ -30,9 +30,8 @@ export async function openSqliteRepository(
         ['DELETE FROM sends'],
         ['DELETE FROM settings'],
         ['INSERT INTO settings DEFAULT VALUES'],
-      ]);
-      // secure_delete has zeroed the text, but a write-ahead log still holds old pages.
-      await driver.query('PRAGMA wal_checkpoint(TRUNCATE)');
-    },
+      ]),
+    dropOldCopies: driver.dropOldCopies,
+    close: driver.close,
   };
 }

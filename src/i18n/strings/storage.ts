@@ -1,6 +1,7 @@
 import type { Phrases } from '../phrases';
 
 export const storage = {
+  opening: ['Opening your journal…', '正在開啟旅行紀錄…', '正在打开旅行记录…'],
   stillSaving: ['Still saving…', '仍在儲存中…', '仍在保存…'],
   savedNotShown: [
     "Saved, but the screen couldn't be updated",
@@ -28,6 +29,12 @@ export const storage = {
     'Close the other tab, then retry. Only one tab at a time can keep your stamps safe.',
     '請關閉另一個分頁後重試。為了保護你的印章，一次只能使用一個分頁。',
     '请关闭另一个标签页后重试。为保护你的印章，同一时间只能使用一个标签页。',
+  ],
+  download: ["The app couldn't be downloaded", '無法下載 App', '应用下载失败'],
+  downloadDetail: [
+    'Check your connection, then retry. Your travel data is safe.',
+    '請檢查網路連線後重試。你的旅行資料不受影響。',
+    '请检查网络后重试。你的旅行数据不受影响。',
   ],
   unavailable: [
     "Your travel data couldn't be opened",
