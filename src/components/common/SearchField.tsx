@@ -11,14 +11,14 @@ import { TextField, type Field } from '../ui/TextField';
 interface Props {
   query: string;
   onChange: (query: string) => void;
-  ref?: Ref<Pick<Field, 'focus'>>;
+  ref?: Ref<Field>;
 }
 
 export function SearchField({ query, onChange, ref }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const input = useRef<Field>(null);
-  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }));
+  useImperativeHandle(ref, () => input.current!);
   // The field owns its text, so that input methods work. Only clearing is passed down.
   const typed = useRef(query);
   useEffect(() => {

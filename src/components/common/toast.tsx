@@ -27,9 +27,13 @@ export function showToast(
 ) {
   Toast.show({ type, text1: text, text2: detail });
   // A browser ignores this, and announces the card's roles instead.
-  AccessibilityInfo.announceForAccessibility(
-    detail ? `${text}\n${detail}` : text,
-  );
+  AccessibilityInfo.announceForAccessibility(text);
+  if (detail) {
+    // A browser lacks this one.
+    AccessibilityInfo.announceForAccessibilityWithOptions?.(detail, {
+      queue: true,
+    });
+  }
 }
 
 export const showSaveFailed = () =>

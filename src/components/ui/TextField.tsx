@@ -7,8 +7,13 @@ import {
 import { fontFamily, radius, size, typeScale } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
 import { usePalette, useScheme } from '../../theme/ThemeProvider';
+import { selectText } from './selectText';
 
-export type Field = Pick<TextInput, 'clear' | 'focus'>;
+export interface Field {
+  clear: () => void;
+  focus: () => void;
+  selectAll: () => void;
+}
 
 // No `value` or `maxLength`: either one interrupts an input method on iOS.
 interface Props extends Omit<TextInputProps, 'value' | 'maxLength'> {
@@ -28,6 +33,10 @@ export function TextField(props: Props) {
   const typed = useRef(defaultValue);
   useImperativeHandle(ref, () => ({
     focus: () => input.current?.focus(),
+    selectAll() {
+      input.current?.focus();
+      selectText(input.current, typed.current ?? '');
+    },
     clear() {
       typed.current = '';
       input.current?.clear();
