@@ -93,3 +93,16 @@ test("the browser's Forward does not reopen a trip that was saved", async ({
   await expect(page).toHaveURL('/countries');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a tap on the year readies it for another, and other keys do nothing', async ({
+  page,
+}) => {
+  await page.goto('/country/FR');
+  await button(page, 'Stamp visit').tap();
+  await button(page, 'Month').tap();
+  await page.keyboard.type('2004');
+  await typeInto(page.getByLabel('Year of visit'), '1x99-8');
+  await button(page, 'Jul').tap();
+  await button(page, 'Save').tap();
+  await expect(page.getByTestId('stamp')).toHaveText('Jul 1998');
+});

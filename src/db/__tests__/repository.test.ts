@@ -177,7 +177,7 @@ describe('the repository', () => {
   test('erases everything', async () => {
     await save(stamp('a', 'FR', '2020-01-01'));
     await repository.addWish({ countryIso2: 'JP', addedAt: at(0) });
-    await repository.saveQuestion(chat('c'), message('q', 'c'), [1]);
+    await repository.saveQuestion(chat('c'), message('q', 'c'), 1);
     await repository.updateSettings({ theme: 'dark' });
     await repository.eraseAll();
     expect(await repository.readOverview()).toEqual(EMPTY);

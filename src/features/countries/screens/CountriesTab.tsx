@@ -11,6 +11,7 @@ import { Keyboard } from 'react-native';
 import type { CountryListRef } from '../../../components/common/CountryList';
 import type { Field } from '../../../components/ui/TextField';
 import { NO_FILTERS } from '../../../domain/search';
+import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { useSelectionBack } from '../../../hooks/useSelectionBack';
 import { useJournal } from '../../../store/journal';
 import {
@@ -53,7 +54,7 @@ export function CountriesTab() {
   useFocusEffect(
     useCallback(() => {
       if (selecting && useSelection.getState().codes?.length === 0) {
-        search.current?.focus();
+        search.current?.selectAll();
       }
     }, [selecting]),
   );
@@ -64,7 +65,7 @@ export function CountriesTab() {
       if (selecting) {
         toggleSelected(iso2);
         if (searching) {
-          search.current?.focus();
+          search.current?.selectAll();
         }
       } else {
         Keyboard.dismiss();
@@ -79,6 +80,7 @@ export function CountriesTab() {
       filters={filters}
       statuses={statuses}
       selected={selected}
+      keyboardShown={useKeyboardShown()}
       search={search}
       list={list}
       onFilter={changeFilters}

@@ -59,6 +59,7 @@ export function CountriesTabView(props: Props) {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Screen title={t('tab.Countries')} actions={!selected && selectButton}>
         <SearchField
+          ref={props.search}
           query={filters.query}
           onChange={query => onFilter({ query })}
         />

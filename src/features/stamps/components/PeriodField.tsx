@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput } from 'react-native';
 import { selectText } from '../../../components/ui/selectText';
@@ -17,7 +16,6 @@ export function PeriodField(props: DateFieldProps & { withMonth: boolean }) {
   const { label, date, invalid, autoFocus, withMonth, onChange } = props;
   const { t } = useTranslation();
   const field = useFieldStyles();
-  const input = useRef<TextInput>(null);
   const year = yearOf(date);
   const month = monthOf(date);
 
@@ -35,14 +33,13 @@ export function PeriodField(props: DateFieldProps & { withMonth: boolean }) {
     <>
       {/* Not TextField: digits need no input method, and "Last used" has to set them. */}
       <TextInput
-        ref={input}
         aria-label={label}
         inputMode="numeric"
         keyboardAppearance={useScheme()}
         maxLength={YEAR_DIGITS}
         autoFocus={autoFocus}
         value={year}
-        onFocus={() => selectText(input.current, year)}
+        onFocus={event => selectText(event.target as TextInput, year)}
         onChangeText={changeYear}
         style={[field.frame, field.text, invalid && field.invalid]}
       />

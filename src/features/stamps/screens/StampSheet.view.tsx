@@ -79,11 +79,6 @@ export function StampSheetView(props: Props) {
           {names}
         </Text>
       )}
-      {editing && editing.from !== codes[0] && (
-        <Text role="status" variant="detail" color="primary">
-          {t('stamps.willMove', { from: nameOf(editing.from), to: names })}
-        </Text>
-      )}
       <VisitDateField
         value={fields}
         problem={check.dateProblem}
@@ -107,6 +102,11 @@ export function StampSheetView(props: Props) {
       <LengthCounter length={check.noteLength} limit={NOTE_LIMIT} />
       {editing && (
         <>
+          {editing.from !== codes[0] && (
+            <Text role="status" variant="detail" color="primary">
+              {t('stamps.willMove', { from: nameOf(editing.from), to: names })}
+            </Text>
+          )}
           <Button
             kind="outline"
             icon={ArrowRightLeft}
