@@ -77,8 +77,17 @@ const NotFoundScreen = ({ navigation }: ScreenProps<'NotFound'>) => (
   <NotFound onLeave={() => navigation.popTo('Tabs', { screen: 'Map' })} />
 );
 
-const renderScreen = (props: { children: ReactElement }) => (
-  <ScreenFrame>{props.children}</ScreenFrame>
+// A preloaded page is reused for whichever country is opened next, and must start afresh then.
+const renderScreen = ({
+  route: { params },
+  children,
+}: {
+  route: { params?: object };
+  children: ReactElement;
+}) => (
+  <ScreenFrame key={params && 'iso2' in params ? `${params.iso2}` : undefined}>
+    {children}
+  </ScreenFrame>
 );
 
 // With `getComponent`, a phone runs a screen's code only once it is opened.

@@ -7,11 +7,11 @@ import User from 'lucide-react-native/icons/user';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { size, space } from '../theme/measures';
 import { themedStyles } from '../theme/themedStyles';
-import { usePalette } from '../theme/ThemeProvider';
 import type { TabRoutes } from '../types/routes';
 
 const ICONS = {
@@ -35,8 +35,6 @@ interface TabProps {
 const Tab = memo(({ name, routeKey, selected, navigation }: TabProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const palette = usePalette();
-  const Icon = ICONS[name];
   const color = selected ? 'primary' : 'textSecondary';
   function open() {
     // The tab in view scrolls to its top on this.
@@ -59,7 +57,7 @@ const Tab = memo(({ name, routeKey, selected, navigation }: TabProps) => {
       onPress={open}
       style={styles.tab}
     >
-      <Icon size={24} strokeWidth={1.8} color={palette[color]} />
+      <Icon shape={ICONS[name]} size={24} color={color} />
       {/* Five labels fit no larger. iOS enlarges one on a long press. */}
       <Text variant="tabLabel" color={color} maxFontSizeMultiplier={1.2}>
         {t(`tab.${name}`)}

@@ -1,11 +1,6 @@
 import { createConfig } from '@gluestack-style/react';
-import { radius, space, typeScale } from './measures';
+import { radius, space } from './measures';
 import { palettes } from './palette';
-
-const badgeTone = (backgroundColor: string, color: string) => ({
-  backgroundColor,
-  _text: { color },
-});
 
 /** Our own small config: gluestack's stock one themes 60 components that the app lacks. */
 export const gluestackConfig = {
@@ -27,20 +22,5 @@ export const gluestackConfig = {
         padding: '$m',
       },
     },
-    Badge: {
-      theme: {
-        borderRadius: '$badge',
-        paddingHorizontal: '$s',
-        paddingVertical: 2,
-        variants: {
-          tone: {
-            visited: badgeTone('$primaryTint', '$primary'),
-            wish: badgeTone('$wishTint', '$wishText'),
-            unexplored: badgeTone('$raised', '$textSecondary'),
-          },
-        },
-      },
-    },
-    BadgeText: { theme: typeScale.badge },
   },
 };

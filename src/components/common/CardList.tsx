@@ -10,6 +10,8 @@ import { space } from '../../theme/measures';
 const Gap = () => <View style={styles.gap} />;
 // A changed list should show its new top rows, not stay on the row that was first.
 const UNANCHORED = { disabled: true };
+// FlashList otherwise mounts and measures its first screenful two rows at a time.
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
 
 /** A recycling list of cards in the page's gutter. */
 export function CardList<Item>(
@@ -22,6 +24,7 @@ export function CardList<Item>(
       drawDistance={120}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED}
+      overrideProps={FIRST_BATCH}
       {...props}
     />
   );

@@ -4,7 +4,7 @@ import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme/measures';
-import { usePalette } from '../../theme/ThemeProvider';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { TextField, type Field } from '../ui/TextField';
 
@@ -16,7 +16,6 @@ interface Props {
 
 export function SearchField({ query, onChange, ref }: Props) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const input = useRef<Field>(null);
   useImperativeHandle(ref, () => input.current!);
   // The field owns its text, so that input methods work. Only clearing is passed down.
@@ -45,7 +44,7 @@ export function SearchField({ query, onChange, ref }: Props) {
         style={[styles.field, query !== '' && styles.withClear]}
       />
       <View style={styles.icon}>
-        <Search size={20} strokeWidth={1.8} color={palette.textSecondary} />
+        <Icon shape={Search} size={20} color="textSecondary" />
       </View>
       {query !== '' && (
         <IconButton

@@ -13,7 +13,7 @@ import {
   space,
 } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
-import { usePalette } from '../../theme/ThemeProvider';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { ToastLayer } from './layers';
 
@@ -51,13 +51,12 @@ export async function reportFailure(write: Promise<boolean>) {
 function ToastCard(props: ToastConfigParams<unknown>) {
   const { type, text1, text2, isVisible } = props;
   const styles = useStyles();
-  const palette = usePalette();
-  const Icon = ICONS[type as ToastType];
   return isVisible ? (
     <View style={styles.card}>
       <Icon
+        shape={ICONS[type as ToastType]}
         size={20}
-        color={type === 'error' ? palette.danger : palette.primary}
+        color={type === 'error' ? 'danger' : 'primary'}
       />
       <View style={styles.texts}>
         <Text role="alert" variant="label">

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { radius, size, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
-import { usePalette } from '../../theme/ThemeProvider';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -19,9 +19,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function Button(props: Props) {
-  const { label, icon: Icon, kind = 'primary', style, ...rest } = props;
+  const { label, icon, kind = 'primary', style, ...rest } = props;
   const styles = useStyles();
-  const palette = usePalette();
   const solid = kind === 'primary' || kind === 'danger';
   return (
     <Touchable
@@ -29,13 +28,7 @@ export function Button(props: Props) {
       {...rest}
       style={[styles.button, solid ? styles[kind] : styles.outline, style]}
     >
-      {Icon && (
-        <Icon
-          size={solid ? 22 : 18}
-          strokeWidth={1.8}
-          color={palette[INK[kind]]}
-        />
-      )}
+      {icon && <Icon shape={icon} size={solid ? 22 : 18} color={INK[kind]} />}
       <Text
         variant={solid ? 'button' : 'label'}
         color={INK[kind]}

@@ -1,11 +1,18 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo } from 'react';
-import { usePalette } from '../../theme/ThemeProvider';
+import { View } from 'react-native';
+import { themedStyles } from '../../theme/themedStyles';
 
-export const Chevron = memo(() => (
-  <ChevronRight
-    size={20}
-    strokeWidth={1.8}
-    color={usePalette().textSecondary}
-  />
-));
+/** A turned corner. As an icon it would cost each row three native views and a bitmap. */
+export const Chevron = () => <View style={useStyles().corner} />;
+
+const useStyles = themedStyles(palette => ({
+  corner: {
+    width: 9,
+    height: 9,
+    marginLeft: 4,
+    marginRight: 7,
+    borderTopWidth: 2,
+    borderRightWidth: 2,
+    borderColor: palette.textSecondary,
+    transform: [{ rotate: '45deg' }],
+  },
+}));

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 import { radius, size, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
 import { Text } from './Text';
@@ -28,11 +28,13 @@ export function Chip(props: Props) {
       aria-pressed={selected}
       style={styles.target}
     >
-      <View style={[styles.pill, selected && chosen]}>
-        <Text variant="label" color={selected ? chosenInk : 'textSecondary'}>
-          {label}
-        </Text>
-      </View>
+      <Text
+        variant="label"
+        color={selected ? chosenInk : 'textSecondary'}
+        style={[styles.pill, selected && chosen]}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -46,7 +48,8 @@ const useStyles = themedStyles(palette => ({
     justifyContent: 'center',
   },
   pill: {
-    alignItems: 'center',
+    overflow: 'hidden',
+    textAlign: 'center',
     paddingHorizontal: 14,
     paddingVertical: 7,
     borderRadius: radius.pill,

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme/measures';
-import { usePalette } from '../../theme/ThemeProvider';
 import { Button } from './Button';
 import { Card } from './Card';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface Props {
@@ -13,11 +13,10 @@ interface Props {
   action?: { label: string; onPress: () => void };
 }
 
-export function EmptyState({ icon: Icon, title, detail, action }: Props) {
-  const palette = usePalette();
+export function EmptyState({ icon, title, detail, action }: Props) {
   return (
     <Card style={styles.card}>
-      <Icon size={32} strokeWidth={1.6} color={palette.primary} />
+      <Icon shape={icon} size={32} color="primary" />
       <Text variant="rowTitle" style={styles.text}>
         {title}
       </Text>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { size } from '../../theme/measures';
 import type { ColorName } from '../../theme/palette';
-import { usePalette } from '../../theme/ThemeProvider';
+import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -12,11 +12,10 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function IconButton(props: Props) {
-  const { label, icon: Icon, color = 'text', style, ...rest } = props;
-  const palette = usePalette();
+  const { label, icon, color = 'text', style, ...rest } = props;
   return (
     <Touchable aria-label={label} {...rest} style={[styles.target, style]}>
-      <Icon size={22} strokeWidth={1.8} color={palette[color]} />
+      <Icon shape={icon} color={color} />
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { typeScale, type TypeVariant } from '../../theme/measures';
 import type { ColorName } from '../../theme/palette';
-import { usePalette } from '../../theme/ThemeProvider';
+import { themedStyles } from '../../theme/themedStyles';
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -14,13 +14,15 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const palette = usePalette();
+  const inks = useInks();
   return (
-    <NativeText
-      {...rest}
-      style={[variants[variant], { color: palette[color] }, style]}
-    />
+    <NativeText {...rest} style={[variants[variant], inks[color], style]} />
   );
 }
 
 const variants = StyleSheet.create(typeScale);
+const useInks = themedStyles(palette =>
+  Object.fromEntries(
+    Object.entries(palette).map(([name, color]) => [name, { color }]),
+  ),
+);
