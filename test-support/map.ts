@@ -1,11 +1,11 @@
 // Drives the map through its real gesture handler, with the events that the native side sends.
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { getCountry } from '../src/domain/catalogue';
-import { project } from '../src/domain/map/projection';
+import { nearestX, project } from '../src/domain/map/projection';
 
 const TOUCH = { down: 1, move: 2, up: 3 };
 
@@ -26,13 +26,19 @@ function touches(eventType, spots) {
 
 /** Puts fingers down on the first list of spots, moves them through the rest, and lifts them. */
 export function touchMap(first, ...moves) {
-  touches(TOUCH.down, first);
+  holdMap(first);
   moves.forEach(spots => touches(TOUCH.move, spots));
-  touches(TOUCH.up, moves.at(-1) ?? first);
+  releaseMap(moves.at(-1) ?? first);
+}
+
+export const holdMap = spots => touches(TOUCH.down, spots);
+
+export function releaseMap(spots, velocityX = 0) {
+  touches(TOUCH.up, spots);
   emit('onGestureHandlerStateChange', {
     oldState: State.ACTIVE,
     state: State.END,
-    velocityX: 0,
+    velocityX,
     velocityY: 0,
   });
 }
@@ -60,7 +66,8 @@ export function paintedCamera() {
 export function spotOf(place) {
   const { x, y, zoom } = paintedCamera();
   const point = project(place);
-  return { x: x + point.x * zoom, y: y + point.y * zoom };
+  const middle = (Dimensions.get('window').width / 2 - x) / zoom;
+  return { x: x + nearestX(point.x, middle) * zoom, y: y + point.y * zoom };
 }
 
 /** Taps a place, and waits until a double tap is ruled out. */
@@ -68,16 +75,18 @@ export async function tapMapAt(place) {
   touchMap([spotOf(place)]);
   // The touch reaches the JavaScript thread a moment after the UI thread.
   await letMapRun(0);
-  await letMapRun(200);
+  await letMapRun(320);
 }
 
 export const tapCountryOnMap = iso2 => tapMapAt(getCountry(iso2).centroid);
 
-/** A country's fill on the Map tab, written as the palette writes it. */
+/** A country's fill on the Map tab, written as the palette writes it. It has to be in view. */
 export function fillOnMap(iso2) {
-  const shape = screen.getByTestId(`land-${iso2}`, {
-    includeHiddenElements: true,
-  });
-  const argb = (shape.props.fill.payload + 2 ** 32).toString(16);
-  return `#${argb.slice(-6).toUpperCase()}`;
+  const hidden = { includeHiddenElements: true };
+  const fills = within(screen.getByTestId('world-map', hidden))
+    .getAllByTestId(new RegExp(`^lands.* ${iso2}\\b`), hidden)
+    .map(({ props }) => (props.fill.payload + 2 ** 32).toString(16))
+    .map(argb => `#${argb.slice(-6).toUpperCase()}`);
+  // More than one, if any tile has been left behind.
+  return [...new Set(fills)].join();
 }

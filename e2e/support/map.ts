@@ -1,7 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { getCountry } from '../../src/domain/catalogue';
 import type { Point } from '../../src/domain/map/geometry';
-import { project, type LatLng } from '../../src/domain/map/projection';
+import {
+  nearestX,
+  project,
+  type LatLng,
+} from '../../src/domain/map/projection';
 import type { Spot } from './touch';
 
 /** Where the map's top left corner is in the window, and its scale, as painted. */
@@ -12,32 +16,32 @@ export function paintedCamera(page: Page) {
   });
 }
 
-/** Waits until the map has stopped and is drawn at its true size. */
+/** Waits until the map has stopped, and its tiles and names have caught up. */
 export async function restingCamera(page: Page) {
-  await expect(page.getByTestId('world-map')).toBeVisible();
-  let last = '';
-  await expect
-    .poll(
-      async () => {
-        const before = last;
-        last = JSON.stringify(await paintedCamera(page));
-        return last === before && Math.abs((await stretch(page)) - 1) < 0.001;
-      },
-      { intervals: [100] },
-    )
-    .toBe(true);
+  const map = page.getByTestId('world-map');
+  await expect(map).toBeVisible();
+  await map.evaluate(
+    surface =>
+      new Promise<void>(resolve => {
+        let quietFrames = 0;
+        const watcher = new MutationObserver(() => (quietFrames = 0));
+        watcher.observe(surface, {
+          subtree: true,
+          childList: true,
+          attributes: true,
+        });
+        const count = () => {
+          if (++quietFrames < 8) {
+            requestAnimationFrame(count);
+          } else {
+            watcher.disconnect();
+            resolve();
+          }
+        };
+        count();
+      }),
+  );
   return paintedCamera(page);
-}
-
-/** The sheet's size on the screen over the size that it was drawn at: 1 is sharp. */
-export function stretch(page: Page) {
-  return page
-    .getByTestId('map-sheet')
-    .evaluate((sheet: HTMLElement) =>
-      sheet.offsetWidth
-        ? sheet.getBoundingClientRect().width / sheet.offsetWidth
-        : 1,
-    );
 }
 
 export async function mapPointAt(page: Page, spot: Spot): Promise<Point> {
@@ -49,7 +53,8 @@ export async function mapPointAt(page: Page, spot: Spot): Promise<Point> {
 export async function spotOf(page: Page, place: LatLng): Promise<Spot> {
   const { x, y, zoom } = await restingCamera(page);
   const point = project(place);
-  return { x: x + point.x * zoom, y: y + point.y * zoom };
+  const middle = (page.viewportSize()!.width / 2 - x) / zoom;
+  return { x: x + nearestX(point.x, middle) * zoom, y: y + point.y * zoom };
 }
 
 /** Taps a country's label point, which has to be in view. Needs `hasTouch`. */
@@ -60,14 +65,35 @@ export async function tapCountry(page: Page, iso2: string) {
 
 /** A country's fill on the Map tab, written as the palette writes it. It has to be in view. */
 export function fillOf(page: Page, iso2: string) {
-  return page.getByTestId(`land-${iso2}`).getAttribute('fill');
+  return page
+    .getByTestId('world-map')
+    .locator(`path[data-testid~="${iso2}"]`)
+    .evaluateAll(paths =>
+      [...new Set(paths.map(path => path.getAttribute('fill')))].join(),
+    );
 }
 
 /** The codes of the lands drawn in a colour on the Map tab. */
 export function codesFilled(page: Page, fill: string) {
   return page
-    .locator(`[data-testid^="land-"][fill="${fill}"]`)
-    .evaluateAll(paths =>
-      paths.map(path => path.getAttribute('data-testid')!.replace('land-', '')),
+    .getByTestId('world-map')
+    .locator(`[data-testid^="lands "][fill="${fill}"]`)
+    .evaluateAll(paths => [
+      ...new Set(
+        paths.flatMap(path =>
+          path.getAttribute('data-testid')!.split(' ').slice(1),
+        ),
+      ),
+    ]);
+}
+
+/** The codes of the lands that are named. */
+export function codesNamed(page: Page) {
+  return page
+    .locator('[data-testid^="name-"]')
+    .evaluateAll(names =>
+      names.map(name =>
+        name.getAttribute('data-testid')!.slice('name-'.length),
+      ),
     );
 }

@@ -1,25 +1,30 @@
-// Writes the map's data: what the world view needs, and the finer shapes for zooming in.
-import type { Position } from 'geojson';
+// Writes the map's data: what is known of each land, and the shapes in their cells.
 import {
+  boundsOf,
   boxAround,
   grow,
+  middleOf,
+  offset,
   overlaps,
   union,
   type Box,
+  type Point,
 } from '../../src/domain/map/geometry';
-import { COARSE_UP_TO, writePath } from '../../src/domain/map/pathData';
+import { nearestX } from '../../src/domain/map/projection';
+import { TIERS } from '../../src/domain/map/tiers';
 import { cldrNames } from '../catalogue/cldrNames';
 import { countryList } from '../catalogue/countryList';
 import { emitGenerated, jsonRows } from '../generated';
+import { SIACHEN } from './atlas';
 import { heartland } from './labelPoints';
-import { levelFor } from './levels';
-import { areaOf, boxOf } from './measure';
-import { packBorders, packPolygons } from './pack';
-import { roomForName } from './room';
-import { SIACHEN, sourceLands } from './source';
+import { packCells } from './packCells';
+import { areaOf, sourceLands } from './source';
+import { spotsFor } from './spots';
 
-/** Map units. Islands this close to the rest are framed with it: Sabah is, Hawaii is not. */
-const FRAME_GAP = 6;
+/** Of the main polygon. A larger island is framed however far it is: Hawaii is, Easter Island is not. */
+const FRAMED_SHARE = 0.0008;
+/** Map units. So is any island this close to those. */
+const FRAME_GAP = 2;
 
 const countryCodes = new Set(countryList.map(({ iso2 }) => iso2));
 const missing = [...countryCodes].filter(code => !sourceLands.has(code));
@@ -27,21 +32,29 @@ if (missing.length > 0) {
   throw new Error(`The atlas lacks ${missing.join(', ')}.`);
 }
 
-const coarse = levelFor(COARSE_UP_TO);
-
-// A minus sign parts two numbers as well as a space does.
-const linePath = (line: Position[]) =>
-  writePath(line.flat()).replace(/ -/g, '-');
-const polygonPath = (rings: Position[][]) =>
-  rings.map(ring => `${linePath(ring.slice(0, -1))}z`).join('');
-
 const round = (value: number) => +value.toFixed(3);
 
-function frameAround(heart: Box, parts: Box[]): Box {
-  const near = parts.filter(part => overlaps(part, grow(heart, FRAME_GAP)));
-  const frame = union([heart, ...near]);
-  const rest = parts.filter(part => !near.includes(part));
-  return near.length > 0 ? frameAround(frame, rest) : frame;
+function frameOf(code: string, anchor: Point, mainArea: number): Box {
+  const parts = sourceLands.get(code)!.map(polygon => {
+    const box = boundsOf(polygon[0].flat());
+    const { x } = middleOf(box);
+    return {
+      box: offset(box, { x: nearestX(x, anchor.x) - x, y: 0 }),
+      area: areaOf(polygon),
+    };
+  });
+  const core = union([
+    boxAround(anchor, 0),
+    ...parts
+      .filter(({ area }) => area > FRAMED_SHARE * mainArea)
+      .map(({ box }) => box),
+  ]);
+  return union([
+    core,
+    ...parts
+      .map(({ box }) => box)
+      .filter(box => overlaps(box, grow(core, FRAME_GAP))),
+  ]);
 }
 
 function otherLandNames(code: string) {
@@ -50,32 +63,23 @@ function otherLandNames(code: string) {
     : cldrNames(code);
 }
 
-const lands = [...sourceLands].map(([code, polygons]) => {
-  const { point, rings } = heartland(code);
-  const parts = polygons.map(([outer]) => boxOf(outer));
-  return {
-    code,
-    names: countryCodes.has(code) ? undefined : otherLandNames(code),
-    anchor: { x: round(point.x), y: round(point.y) },
-    size: round(Math.sqrt(areaOf(rings[0]))),
-    room: round(roomForName(code, point)),
-    frame: frameAround(boxOf(rings[0]), parts),
-    extent: union([boxAround(point, 0), ...parts]).map(round),
-    d: coarse.polygons(code).map(polygonPath).join('') || polygonPath(rings),
-  };
-});
-
-const polygonRows = [...sourceLands.keys()].map(
-  code => `"${code}":${JSON.stringify(packPolygons(code))}`,
-);
+const lands = [...sourceLands.keys()]
+  .map(code => {
+    const { point, polygon } = heartland(code);
+    const area = areaOf(polygon);
+    return {
+      code,
+      names: countryCodes.has(code) ? undefined : otherLandNames(code),
+      anchor: { x: round(point.x), y: round(point.y) },
+      size: round(Math.sqrt(area)),
+      frame: frameOf(code, point, area).map(round),
+      spots: spotsFor(code, point, Math.sqrt(area)),
+    };
+  })
+  .sort((a, b) => Number(!b.names) - Number(!a.names) || b.size - a.size);
 
 emitGenerated('src/assets/map/lands.json', jsonRows(lands));
 emitGenerated(
-  'src/assets/map/coarse-borders.json',
-  jsonRows(coarse.borders.map(linePath)),
+  'src/assets/map/cells.json',
+  `[\n${TIERS.map(tier => jsonRows(packCells(tier)).trim()).join(',\n')}\n]\n`,
 );
-emitGenerated(
-  'src/assets/map/polygons.json',
-  `{\n${polygonRows.join(',\n')}\n}\n`,
-);
-emitGenerated('src/assets/map/borders.json', jsonRows(packBorders()));

@@ -1,31 +1,26 @@
 import polylabel from 'polylabel';
 import { distance, type Point } from '../../src/domain/map/geometry';
-import { GRID } from '../../src/domain/map/pathData';
 import { project, unproject } from '../../src/domain/map/projection';
-import { areaOf } from './measure';
-import { sourceLands, type Rings } from './source';
+import type { Polygon } from './atlas';
+import { areaOf, sourceLands } from './source';
 
-// The atlas gives the Vatican no area, and puts it a kilometre west.
+// The atlas gives the Vatican next to no area.
 const VATICAN = project({ lat: 41.9022, lng: 12.4534 });
-// Kiribati's largest atoll lies beyond the cut, at the far side from the rest of Oceania.
-const GILBERT_ISLANDS = project({ lat: 1, lng: 173 });
+// Kiribati's largest atoll lies far to the east of where its people live.
+const TARAWA = project({ lat: 1.4, lng: 173 });
 
-function innermost(rings: Rings) {
-  const pole = polylabel(rings as [number, number][][], 0.5);
-  const point: Point = { x: pole[0] / GRID, y: pole[1] / GRID };
-  return { rings, point };
+/** The point farthest inside a polygon. */
+export function innermost(polygon: Polygon): Point {
+  const [x, y] = polylabel(polygon, Math.sqrt(areaOf(polygon)) / 100 || 1);
+  return { x, y };
 }
 
-/** A land's largest polygon, and the point farthest inside it. */
+/** A land's largest polygon, and its label point. */
 export function heartland(code: string) {
-  const [best] = sourceLands
+  const polygon = sourceLands
     .get(code)!
-    .map(innermost)
-    .filter(
-      ({ point }) => code !== 'KI' || distance(point, GILBERT_ISLANDS) < 2,
-    )
-    .sort((a, b) => areaOf(b.rings[0]) - areaOf(a.rings[0]));
-  return code === 'VA' ? { ...best, point: VATICAN } : best;
+    .find(([[[x, y]]]) => code !== 'KI' || distance({ x, y }, TARAWA) < 0.5)!;
+  return { polygon, point: code === 'VA' ? VATICAN : innermost(polygon) };
 }
 
 export function labelPoint(iso2: string) {

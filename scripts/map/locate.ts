@@ -34,6 +34,6 @@ if (zoom) {
     console.log(codeAt(line, zoom)),
   );
 } else {
-  console.error('Usage: npm run -s map:locate -- [--zoom 1..64] < points.csv');
+  console.error('Usage: npm run -s map:locate -- [--zoom 1..128] < points.csv');
   process.exitCode = 2;
 }

@@ -18,10 +18,12 @@ const light = {
   divider: '#E5E7EB',
   inputBorder: '#858D9A',
   scrim: 'rgba(0, 0, 0, 0.45)',
-  mapUnexplored: '#CBD2DC',
-  mapOtherLand: '#E2E8F0',
-  mapSea: '#EFF6FF',
-  mapBorder: '#FFFFFF',
+  mapUnexplored: '#E7E9EC',
+  mapOtherLand: '#FBFCFD',
+  mapSelected: '#34D399',
+  mapSea: '#B9DAF5',
+  mapBorder: '#8A94A3',
+  mapHalo: '#F3F8FE',
 };
 
 export type Palette = typeof light;
@@ -45,10 +47,12 @@ const dark: Palette = {
   divider: '#374151',
   inputBorder: '#6B7280',
   scrim: 'rgba(0, 0, 0, 0.45)',
-  mapUnexplored: '#374151',
-  mapOtherLand: '#1F2937',
-  mapSea: '#0B1120',
+  mapUnexplored: '#48505E',
+  mapOtherLand: '#2C323D',
+  mapSelected: '#34D399',
+  mapSea: '#0C2B4D',
   mapBorder: '#0B1120',
+  mapHalo: '#0C2B4D',
 };
 
 export const palettes = { light, dark };

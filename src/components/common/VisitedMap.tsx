@@ -1,23 +1,36 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { COUNTRIES } from '../../domain/catalogue';
-import { DOTTED } from '../../domain/map/dots';
-import { GRID } from '../../domain/map/pathData';
+import { dottedAt } from '../../domain/map/dots';
+import { drawTile, type Drawing } from '../../domain/map/drawing';
+import type { Land } from '../../domain/map/lands';
 import { WORLD_HEIGHT, WORLD_WIDTH } from '../../domain/map/projection';
 import type { Statuses } from '../../domain/status';
 import { usePalette } from '../../theme/ThemeProvider';
 import { FILL } from './map/colors';
-import { WorldPicture } from './map/WorldPicture';
+import { TilePaths } from './map/TilePaths';
 
-const VIEW_BOX = `0 0 ${WORLD_WIDTH * GRID} ${WORLD_HEIGHT * GRID}`;
+/** In map units, which are about points here. */
+const DOT_RADIUS = 3;
+
+let halves: Drawing[] | undefined;
 
 /** A still world map, as wide as its parent, on which only visited countries are filled. */
 export const VisitedMap = memo(({ statuses }: { statuses: Statuses }) => {
   const { t } = useTranslation();
   const palette = usePalette();
   const visited = new Map([...statuses].filter(([, is]) => is === 'visited'));
+  const isVisited = (land: Land) => visited.has(land.code);
+  const dotted = dottedAt(1, isVisited).filter(isVisited);
+
+  halves ??= [0, 1].map(column => drawTile(0, column, 0));
+  const steps = halves[0].stepsToAPoint;
+  const r = DOT_RADIUS * steps;
+  const circle = ({ anchor: { x, y } }: Land) =>
+    `M${x * steps - r} ${y * steps}a${r} ${r} 0 0 0 ${2 * r} 0a${r} ${r} 0 0 0 ${-2 * r} 0z`;
+
   return (
     <View
       accessible
@@ -29,20 +42,22 @@ export const VisitedMap = memo(({ statuses }: { statuses: Statuses }) => {
       testID="visited-map"
       style={styles.frame}
     >
-      <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-        <WorldPicture statuses={visited} zoom={1} testID="visited" />
-        {DOTTED.filter(({ code }) => visited.has(code)).map(
-          ({ code, anchor }) => (
-            <Circle
-              key={code}
-              cx={anchor.x * GRID}
-              cy={anchor.y * GRID}
-              r={2 * GRID}
-              fill={palette[FILL.visited]}
-              stroke={palette.mapBorder}
-              strokeWidth={GRID / 2}
-            />
-          ),
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${WORLD_WIDTH * steps} ${WORLD_HEIGHT * steps}`}
+      >
+        {halves.map((half, column) => (
+          <TilePaths key={column} drawing={half} marks={visited} />
+        ))}
+        {dotted.length > 0 && (
+          <Path
+            testID={`dots ${dotted.map(({ code }) => code).join(' ')}`}
+            d={dotted.map(circle).join('')}
+            fill={palette[FILL.visited]}
+            stroke={palette.card}
+            strokeWidth={0.7 * steps}
+          />
         )}
       </Svg>
     </View>

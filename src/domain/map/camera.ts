@@ -1,8 +1,8 @@
 // Worklets: each is defined before its first use, as the Babel plugin requires.
-import { clamp, type Point } from './geometry';
-import { WORLD_HEIGHT, WORLD_WIDTH } from './projection';
+import { clamp, distance, type Box, type Point } from './geometry';
+import { WORLD_HEIGHT } from './projection';
 
-/** The map point at the middle of the view, and the screen points to a map unit. */
+/** The map point at the middle of the view, and the screen points to a map unit. `x` runs on from lap to lap. */
 export interface Camera extends Point {
   zoom: number;
 }
@@ -38,6 +38,35 @@ export function toScreen(camera: Camera, view: Size, onMap: Point): Point {
   };
 }
 
+/** The map units under a box on the screen. */
+export function boxOnMap(camera: Camera, view: Size, onScreen: Box): Box {
+  const from = toMap(camera, view, { x: onScreen[0], y: onScreen[1] });
+  const to = toMap(camera, view, { x: onScreen[2], y: onScreen[3] });
+  return [from.x, from.y, to.x, to.y];
+}
+
+/** The map units in view, with a margin in points. */
+export const viewBox = (camera: Camera, view: Size, margin = 0) =>
+  boxOnMap(camera, view, [
+    -margin,
+    -margin,
+    view.width + margin,
+    view.height + margin,
+  ]);
+
+/** Within so many points of pan, and such a share of the zoom. */
+export function isNear(
+  a: Camera,
+  b: Camera,
+  within: { pan: number; zoom: number },
+) {
+  'worklet';
+  return (
+    distance(a, b) * a.zoom < within.pan &&
+    Math.abs(Math.log(a.zoom / b.zoom)) <= within.zoom
+  );
+}
+
 /** The camera that shows a map point at a screen point. */
 export function pin(
   onMap: Point,
@@ -56,7 +85,7 @@ export function pin(
 /** The middle of the view stays on the map: any country can get there, and the map cannot leave. */
 export function keepOnMap({ x, y, zoom }: Camera): Camera {
   'worklet';
-  return { x: clamp(x, 0, WORLD_WIDTH), y: clamp(y, 0, WORLD_HEIGHT), zoom };
+  return { x, y: clamp(y, 0, WORLD_HEIGHT), zoom };
 }
 
 /** Moves the view by screen points, within hard limits. */
@@ -101,7 +130,7 @@ export function drag({ x, y, zoom }: Camera, dx: number, dy: number): Camera {
   'worklet';
   const give = EDGE_GIVE / zoom;
   return {
-    x: softStep(x, -dx / zoom, 0, WORLD_WIDTH, give),
+    x: x - dx / zoom,
     y: softStep(y, -dy / zoom, 0, WORLD_HEIGHT, give),
     zoom,
   };

@@ -1,6 +1,6 @@
 import { drag, keepOnMap, type Camera } from './camera';
 import { clamp, distance, type Point } from './geometry';
-import { WORLD_WIDTH } from './projection';
+import { nearestX, WORLD_WIDTH } from './projection';
 
 /** Every move that the fingers do not make: a fling, a spring back, a zoom or a long hop. */
 export interface Flight {
@@ -32,9 +32,10 @@ export function stepTo(from: Camera, to: Camera): Flight {
   return { from, to, duration: SHORT_MOVE, glides: true, lift: 0 };
 }
 
-/** A trip to somewhere else, which backs away far enough to keep its bearings. */
-export function hopTo(from: Camera, to: Camera): Flight {
+/** A trip to somewhere else, the short way round, which backs away far enough to keep its bearings. */
+export function hopTo(from: Camera, goal: Camera): Flight {
   'worklet';
+  const to = { ...goal, x: nearestX(goal.x, from.x) };
   const widest = 1 / Math.min(from.zoom, to.zoom);
   const lift = Math.max(0, distance(from, to) / WORLD_WIDTH - widest);
   const levels = Math.abs(Math.log2(to.zoom / from.zoom));
@@ -42,7 +43,7 @@ export function hopTo(from: Camera, to: Camera): Flight {
   return { from, to, duration, glides: false, lift };
 }
 
-/** Carries on at the finger's speed. At the map's edge it runs over a little, and ends sooner. */
+/** Carries on at the finger's speed. At a pole it runs over a little, and ends sooner. */
 export function fling(from: Camera, velocity: Point): Flight {
   'worklet';
   const speed = Math.hypot(velocity.x, velocity.y);

@@ -6,64 +6,92 @@ import {
   type Size,
   type ZoomRange,
 } from './camera';
-import { hasDot } from './dots';
-import { clamp, grow, type Box } from './geometry';
+import { clamp, grow, middleOf, type Box } from './geometry';
 import { getLand } from './lands';
-import { project, WORLD_HEIGHT, WORLD_WIDTH, type LatLng } from './projection';
+import {
+  nearestX,
+  project,
+  unproject,
+  WORLD_HEIGHT,
+  WORLD_WIDTH,
+  type LatLng,
+} from './projection';
 
-/** The map's view, and the part of it that no overlay covers, in points. */
+/** The map's view, in points. */
 export interface Stage extends Size {
+  /** The part between the overlays. */
   clear: Box;
+  /** What stands in that part all the same. */
+  buttons?: Box;
 }
 
 export type Region = 'world' | Continent;
 
-/** What the map is asked to show. A place's zoom is in widths of the view. */
+/** Its zoom is in widths of the view. */
+export interface Place {
+  place: LatLng;
+  zoom: number;
+}
+
+/** What the map is asked to show. A meridian is shown from pole to pole, filling the height. */
 export type Subject =
-  { region: Region } | { country: string } | { place: LatLng; zoom: number };
+  { region: Region } | { country: string } | { meridian: number } | Place;
 
 export const WORLD: Subject = { region: 'world' };
 
-export const MAX_ZOOM = 64;
+export const MAX_ZOOM = 128;
 
 /** Any closer, and a small country is shown with nothing around it to say where it is. */
 const CLOSEST_FRAME = 48;
-const CLOSEST_DOT_FRAME = 24;
 /** Points. */
-const COUNTRY_MARGIN = 28;
+const COUNTRY_MARGIN = 16;
 
-const between = (
+function between(
   west: number,
   south: number,
   east: number,
   north: number,
-): Box => {
+): Box {
   const topLeft = project({ lat: north, lng: west });
   const bottomRight = project({ lat: south, lng: east });
-  return [topLeft.x, topLeft.y, bottomRight.x, bottomRight.y];
-};
+  return [
+    topLeft.x,
+    topLeft.y,
+    nearestX(bottomRight.x, topLeft.x + WORLD_WIDTH / 2),
+    bottomRight.y,
+  ];
+}
 
 const REGIONS: Record<Region, Box> = {
   world: [0, 0, WORLD_WIDTH, WORLD_HEIGHT],
-  AF: between(-27, -37, 61, 39),
-  AS: between(24, -12, 148, 56),
-  EU: between(-25, 34, 42, 71),
-  NA: between(-140, 6, -51, 71),
+  AF: between(-26, -36, 60, 38),
+  AS: between(29, -11, 146, 54),
+  EU: between(-21, 35, 36, 69),
+  NA: between(-126, 6, -53, 60),
   SA: between(-85, -56, -32, 14),
-  OC: between(111, -48, -169.01, 12),
+  OC: between(113, -48, -167, 11),
 };
 
-function fit(box: Box, stage: Stage, clear: Box, range: ZoomRange): Camera {
+/** Where a region stands in a view that is too tall for it: 0 is the top. Below Europe is not sea but Africa. */
+const standing = (region: Region) => (region === 'EU' ? 0.72 : 0.5);
+
+function fit(
+  box: Box,
+  stage: Stage,
+  clear: Box,
+  range: ZoomRange,
+  down = 0.5,
+): Camera {
   const zoom = Math.min(
     (clear[2] - clear[0]) / (box[2] - box[0]),
     (clear[3] - clear[1]) / (box[3] - box[1]),
   );
-  const middle = (of: Box) => ({
-    x: (of[0] + of[2]) / 2,
-    y: (of[1] + of[3]) / 2,
+  const hook = (of: Box) => ({
+    x: middleOf(of).x,
+    y: of[1] + (of[3] - of[1]) * down,
   });
   return keepOnMap(
-    pin(middle(box), middle(clear), clamp(zoom, range.min, range.max), stage),
+    pin(hook(box), hook(clear), clamp(zoom, range.min, range.max), stage),
   );
 }
 
@@ -84,6 +112,12 @@ export function zoomRange(stage: Stage): ZoomRange {
   };
 }
 
+/** The end of the zoom's range that a camera is at, if any. The margin is for rounding. */
+export function limitAt({ zoom }: Camera, stage: Stage) {
+  const { min, max } = zoomRange(stage);
+  return zoom > max * 0.999 ? 'max' : zoom < min * 1.001 ? 'min' : null;
+}
+
 export function cameraFor(subject: Subject, stage: Stage): Camera {
   const { min, max } = zoomRange(stage);
   if ('place' in subject) {
@@ -93,15 +127,43 @@ export function cameraFor(subject: Subject, stage: Stage): Camera {
       zoom: clamp(zoom, min, max),
     });
   }
-  if ('region' in subject) {
-    return subject.region === 'world'
-      ? worldCamera(stage)
-      : fit(REGIONS[subject.region], stage, stage.clear, { min, max });
+  if ('meridian' in subject) {
+    const { x } = project({ lat: 0, lng: subject.meridian });
+    return { x, y: WORLD_HEIGHT / 2, zoom: stage.height / WORLD_HEIGHT };
   }
-  const land = getLand(subject.country);
-  const closest = hasDot(land) ? CLOSEST_DOT_FRAME : CLOSEST_FRAME;
-  return fit(land.frame, stage, grow(stage.clear, -COUNTRY_MARGIN), {
-    min,
-    max: Math.min(max, closest),
-  });
+  if ('region' in subject) {
+    const { region } = subject;
+    return region === 'world'
+      ? worldCamera(stage)
+      : fit(
+          REGIONS[region],
+          stage,
+          stage.clear,
+          { min, max },
+          standing(region),
+        );
+  }
+  return fit(
+    getLand(subject.country).frame,
+    stage,
+    grow(stage.clear, -COUNTRY_MARGIN),
+    {
+      min,
+      max: Math.min(max, CLOSEST_FRAME),
+    },
+  );
+}
+
+/** The subject that brings a camera back. */
+export const placeOf = (camera: Camera, view: Size): Place => ({
+  place: unproject(camera),
+  zoom: (camera.zoom * WORLD_WIDTH) / view.width,
+});
+
+/** The traveller's part of the world. Winter's offset, since summer time lies an hour to the east. */
+export function homeMeridian(year: number) {
+  const minutesWest = Math.max(
+    ...[0, 6].map(month => new Date(year, month).getTimezoneOffset()),
+  );
+  return { meridian: -minutesWest / 4 };
 }

@@ -10,7 +10,7 @@ export type Box = readonly [
   bottom: number,
 ];
 
-/** A closed outline as x0, y0, x1, y1, … */
+/** An outline, or a stretch of border, as x0, y0, x1, y1, … */
 export type Ring = readonly number[];
 
 export function clamp(value: number, min: number, max: number) {
@@ -46,15 +46,47 @@ export function union(boxes: readonly Box[]): Box {
   ];
 }
 
-/** Inside out, with left beyond right or top below bottom, if they do not overlap. */
-export function intersection(a: Box, b: Box): Box {
-  'worklet';
-  return [
-    Math.max(a[0], b[0]),
-    Math.max(a[1], b[1]),
-    Math.min(a[2], b[2]),
-    Math.min(a[3], b[3]),
-  ];
+export function contains(outer: Box, inner: Box) {
+  return (
+    outer[0] <= inner[0] &&
+    outer[1] <= inner[1] &&
+    outer[2] >= inner[2] &&
+    outer[3] >= inner[3]
+  );
+}
+
+export function offset(box: Box, { x, y }: Point): Box {
+  return [box[0] + x, box[1] + y, box[2] + x, box[3] + y];
+}
+
+export function middleOf(box: Box): Point {
+  return { x: (box[0] + box[2]) / 2, y: (box[1] + box[3]) / 2 };
+}
+
+export function boundsOf(ring: Ring): Box {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (let index = 0; index < ring.length; index += 2) {
+    const x = ring[index];
+    const y = ring[index + 1];
+    left = x < left ? x : left;
+    right = x > right ? x : right;
+    top = y < top ? y : top;
+    bottom = y > bottom ? y : bottom;
+  }
+  return [left, top, right, bottom];
+}
+
+/** Positive for a ring that runs clockwise on the screen. */
+export function signedArea(ring: Ring) {
+  let twice = 0;
+  for (let to = 0, from = ring.length - 2; to < ring.length; to += 2) {
+    twice += ring[from] * ring[to + 1] - ring[to] * ring[from + 1];
+    from = to;
+  }
+  return twice / 2;
 }
 
 /** By the even-odd rule, so a point in a hole is outside. */

@@ -1,12 +1,16 @@
-export const LABEL_FONT_SIZE = 11;
-export const LABEL_LINE_HEIGHT = 13;
-export const LABEL_HALO = 1.5;
+/** The smaller is for a land that has no room for the larger. */
+export const LABEL_FONT_SIZES = [11.5, 9.5];
+/** Ems. */
+export const LABEL_LINE_HEIGHT = 1.1;
+/** Points. */
+export const LABEL_HALO = 1;
 
-// In ems, at or a little above Pretendard SemiBold's widest of each group.
+// In ems, about Pretendard SemiBold's widest of each group.
 const GROUPS = {
-  'fijlrtI .,’()-': 0.37,
-  'ABCDEFGHJKLNOPQRSTUVXYZ&': 0.74,
-  mwMW: 1,
+  'ijlI .,’': 0.26,
+  'frt()-': 0.38,
+  'ABCDEFGHJKLNOPQRSTUVXYZ&': 0.7,
+  mwMW: 0.9,
 };
 const WIDTHS = new Map(
   Object.entries(GROUPS).flatMap(([letters, width]) =>
@@ -20,7 +24,7 @@ const widthOf = (line: string) =>
     .split('')
     .reduce(
       (sum, letter) =>
-        sum + (WIDTHS.get(letter) ?? (letter < FIRST_HAN ? 0.6 : 1)),
+        sum + (WIDTHS.get(letter) ?? (letter < FIRST_HAN ? 0.585 : 1)),
       0,
     );
 
@@ -42,16 +46,34 @@ function linesOf(name: string) {
     .reduce((a, b) => (widest(b) < widest(a) ? b : a));
 }
 
-/** A name's lines and the points that they take, halo included. */
+/** A name's lines, and the points that they take with their halo. */
+export interface SetName {
+  lines: string[];
+  fontSize: number;
+  width: number;
+  height: number;
+}
+
+// Even sizes keep a centred label on whole points.
+const withHalo = (points: number) => 2 * Math.round(points / 2 + LABEL_HALO);
+
+const alreadySet = new Map<string, SetName[]>();
+
+/** The name in each size of type. */
 export function setName(name: string, fontScale: number) {
-  const lines = linesOf(name);
-  const ems = Math.max(...lines.map(widthOf));
-  // Even sizes keep a centred label on whole points.
-  const outer = (inner: number) =>
-    2 * Math.ceil((inner * fontScale) / 2 + LABEL_HALO);
-  return {
-    lines,
-    width: outer(ems * LABEL_FONT_SIZE),
-    height: outer(lines.length * LABEL_LINE_HEIGHT),
-  };
+  const key = name + fontScale;
+  if (!alreadySet.has(key)) {
+    const lines = linesOf(name);
+    const ems = Math.max(...lines.map(widthOf));
+    alreadySet.set(
+      key,
+      LABEL_FONT_SIZES.map(size => size * fontScale).map(fontSize => ({
+        lines,
+        fontSize,
+        width: withHalo(ems * fontSize),
+        height: withHalo(lines.length * LABEL_LINE_HEIGHT * fontSize),
+      })),
+    );
+  }
+  return alreadySet.get(key)!;
 }

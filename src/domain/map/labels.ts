@@ -1,120 +1,248 @@
-// Each name gets the zoom from which it shows. That depends on no camera, so a pan
-// never reshuffles names, and they cannot overlap even in the middle of a pinch.
+// Chooses the names for a view. Each is a target for its land, so none lies on another country's middle.
 import { nameIn, type Language } from '../language';
-import { DOT_RADIUS, DOTTED, hasDot } from './dots';
-import { boxAround, clamp, union, type Box } from './geometry';
-import { setName } from './labelText';
+import { boxOnMap, type Camera } from './camera';
+import { DOT_RADIUS, dotScale, isSpeck } from './dotSize';
+import type { Stage } from './framing';
+import {
+  boxAround,
+  clamp,
+  contains,
+  grow,
+  middleOf,
+  offset,
+  overlaps,
+  type Box,
+  type Point,
+} from './geometry';
+import { setName, type SetName } from './labelText';
 import { LANDS, type Land } from './lands';
+import { nearestLap } from './projection';
+import { findRoomInView } from './roomInView';
+import { LONG, SIDES, SQUAT } from './spot';
 
-interface Marker {
+export interface Label {
   land: Land;
-  /** Points from the land's label point. */
+  text: SetName;
+  /** A map point, on the lap in view. */
+  at: Point;
+  /** Points from there. */
   box: Box;
+  /** It lies on its own land alone, so it needs no halo. */
+  inside: boolean;
+  /** Any farther out, it has no room here. */
   fromZoom: number;
 }
 
-export interface Label extends Marker {
-  lines: string[];
+export interface Wording {
+  language: Language;
+  fontScale: number;
+}
+
+export interface LabelView extends Wording {
+  camera: Camera;
+  stage: Stage;
+  dotted: readonly Land[];
+  /** Named first, and whether or not it has room. */
+  pinned: Land | null;
+  /** Labels that stay where they are if they can, so that a pan does not shuffle them. */
+  kept: readonly Label[];
+  /** Whether there is time to search the shapes for a land whose own spots are out of view. */
+  atRest: boolean;
 }
 
 /** The world view is the traveller's picture, and stays free of names. */
-export const LABELS_FROM = 1.5;
-/** From here a name shows however little room its land gives it. */
-const ANYWAY_FROM = { country: 10, other: 24 };
-/** Before that, it waits for room, and for its land to be this many points across. */
-const LEAST_SIZE = 11;
-const DOT_LABELS_FROM = 3.5;
-/** A worse place is taken only if the name then shows this many times sooner. */
-const WORTH_MOVING = 1.6;
+const LABELS_FROM = 1.5;
+/** Points across that a land must be to be worth a name. */
+const LEAST_SIZE = { country: 3, other: 9 };
+/** A speck is named from here if there is sea beside it. */
+const SPECKS_FROM = 3;
+/** From here a land is named even if its name must lie on its neighbours. */
+const ANYWAY_FROM = { speck: 12, larger: 48 };
 
-/** The zoom from which a box at a land's label point stays clear of a marker. */
-function clearFrom({ anchor }: Land, box: Box, other: Marker) {
-  // Along each axis the two overlap between two zooms. They clash where those ranges meet.
-  const apartX = other.land.anchor.x - anchor.x || 1e-9;
-  const apartY = other.land.anchor.y - anchor.y || 1e-9;
-  const x0 = (box[0] - other.box[2]) / apartX;
-  const x1 = (box[2] - other.box[0]) / apartX;
-  const y0 = (box[1] - other.box[3]) / apartY;
-  const y1 = (box[3] - other.box[1]) / apartY;
-  const from = Math.max(Math.min(x0, x1), Math.min(y0, y1), other.fromZoom);
-  const until = Math.min(Math.max(x0, x1), Math.max(y0, y1));
-  return until > from ? until : 0;
+function labelAt(
+  land: Land,
+  text: SetName,
+  at: Point,
+  side: number,
+  gap: number,
+  fromZoom: number,
+  inside = false,
+): Label {
+  const x = SIDES[side].x * (text.width / 2 + gap);
+  const y = SIDES[side].y * (text.height / 2 + gap);
+  const box = offset(
+    [-text.width / 2, -text.height / 2, text.width / 2, text.height / 2],
+    { x, y },
+  );
+  return { land, text, at, box, inside, fromZoom };
 }
 
-/** Best first: around a dot, or centred on the label point and then shifted off it. */
-function placesFor(land: Land, width: number, height: number): Box[] {
-  const at = (x: number, y: number): Box => [x, y, x + width, y + height];
-  const gap = hasDot(land) ? Math.ceil(DOT_RADIUS) : -3;
-  const around = [
-    at(-width / 2, gap),
-    at(-width / 2, -gap - height),
-    at(gap, -height / 2),
-    at(-gap - width, -height / 2),
-  ];
-  return hasDot(land) ? around : [at(-width / 2, -height / 2), ...around];
-}
-
-function roomFrom(land: Land, width: number) {
-  const seen = hasDot(land) ? DOT_LABELS_FROM : LEAST_SIZE / land.size;
-  const anyway = ANYWAY_FROM[land.isCountry ? 'country' : 'other'];
-  return clamp(Math.max(seen, width / land.room), LABELS_FROM, anyway);
-}
-
-const byImportance = (a: Land, b: Land) =>
-  Number(b.isCountry) - Number(a.isCountry) || b.size - a.size;
-
-/** The markers that come within a box of a land's label point at this zoom or beyond. */
-function markersNear(
-  { anchor }: Land,
-  reach: Box,
-  zoom: number,
-  all: Marker[],
+/** The labels that a land has room for at this zoom, best first, until one is accepted. */
+function firstLabel(
+  land: Land,
+  view: LabelView,
+  accept: (label: Label) => boolean,
 ) {
-  return all.filter(({ land, box, fromZoom }) => {
-    const both = fromZoom > zoom ? fromZoom : zoom;
-    const x = (land.anchor.x - anchor.x) * both;
-    const y = (land.anchor.y - anchor.y) * both;
-    return (
-      (x > 0 ? x + box[0] < reach[2] : x + box[2] > reach[0]) &&
-      (y > 0 ? y + box[1] < reach[3] : y + box[3] > reach[1])
+  const { camera } = view;
+  const texts = setName(nameIn(land, view.language), view.fontScale);
+  const hasDot = view.dotted.includes(land);
+  const gap = hasDot ? Math.ceil(DOT_RADIUS * dotScale(camera.zoom)) + 1 : 0;
+
+  for (const [
+    x,
+    y,
+    side,
+    longRoom,
+    squatRoom,
+    longInside,
+    squatInside,
+  ] of land.spots) {
+    // Off shore there is always room for large type, which would crowd out other names.
+    for (const text of side && camera.zoom < ANYWAY_FROM.speck
+      ? texts.slice(-1)
+      : texts) {
+      const squatness = clamp(
+        (text.height / text.width - LONG) / (SQUAT - LONG),
+        0,
+        1,
+      );
+      const zoomFor = (long: number, squat: number) =>
+        text.width / (long + (squat - long) * squatness);
+      const insideFrom = zoomFor(longInside, squatInside);
+      const inside = camera.zoom >= insideFrom;
+      const fromZoom = inside ? insideFrom : zoomFor(longRoom, squatRoom);
+      if (camera.zoom >= fromZoom) {
+        const label = labelAt(
+          land,
+          text,
+          nearestLap({ x, y }, camera),
+          side,
+          gap,
+          fromZoom,
+          inside,
+        );
+        if (accept(label)) {
+          return label;
+        }
+      }
+    }
+  }
+
+  const anywayFrom =
+    land === view.pinned ? 0 : ANYWAY_FROM[isSpeck(land) ? 'speck' : 'larger'];
+  return camera.zoom < anywayFrom
+    ? undefined
+    : SIDES.map((_, side) =>
+        labelAt(
+          land,
+          texts[texts.length - 1],
+          nearestLap(land.anchor, camera),
+          side,
+          gap,
+          anywayFrom,
+        ),
+      ).find(accept);
+}
+
+const isWorthNaming = (land: Land, zoom: number) =>
+  zoom >= LABELS_FROM &&
+  (isSpeck(land)
+    ? zoom >= (land.isCountry ? SPECKS_FROM : 2 * ANYWAY_FROM.speck)
+    : land.size * zoom >= LEAST_SIZE[land.isCountry ? 'country' : 'other']);
+
+/** A label's box, in points from the map's own corner. */
+export const placedBox = ({ box, at }: Label, zoom: number) =>
+  offset(box, { x: at.x * zoom, y: at.y * zoom });
+
+export function placeLabels(view: LabelView): Label[] {
+  const { camera, stage, pinned, dotted } = view;
+  const { zoom } = camera;
+  const corner = {
+    x: camera.x * zoom - stage.width / 2,
+    y: camera.y * zoom - stage.height / 2,
+  };
+  const clear = offset(grow(stage.clear, -1), corner);
+  const area = boxOnMap(camera, stage, [0, 0, stage.width, stage.height]);
+  const near = LANDS.filter(({ frame }) => {
+    const middle = middleOf(frame);
+    return overlaps(
+      area,
+      offset(frame, { x: nearestLap(middle, camera).x - middle.x, y: 0 }),
     );
   });
-}
 
-function placeAll(language: Language, fontScale: number): Label[] {
-  const taken: Marker[] = DOTTED.map(land => ({
-    land,
-    box: boxAround({ x: 0, y: 0 }, DOT_RADIUS),
-    fromZoom: 0,
-  }));
-  return [...LANDS].sort(byImportance).map(land => {
-    const { lines, width, height } = setName(nameIn(land, language), fontScale);
-    const earliest = roomFrom(land, width);
-    const places = placesFor(land, width, height);
-    const near = markersNear(land, union(places), earliest, taken);
-    const label = places
-      .map(box => ({
-        land,
-        lines,
-        box,
-        fromZoom: Math.max(
-          earliest,
-          ...near.map(other => clearFrom(land, box, other)),
-        ),
-      }))
-      .reduce((a, b) => (b.fromZoom * WORTH_MOVING < a.fromZoom ? b : a));
-    taken.push(label);
-    return label;
-  });
-}
-
-let placed: { key: string; labels: Label[] } | undefined;
-
-/** Every land's label. The same objects come back until the language or text size changes. */
-export function placeLabels(language: Language, fontScale: number) {
-  const key = `${language} ${fontScale}`;
-  if (placed?.key !== key) {
-    placed = { key, labels: placeAll(language, fontScale) };
+  const taken: { box: Box; owner?: Land }[] = stage.buttons
+    ? [{ box: offset(stage.buttons, corner) }]
+    : [];
+  for (const land of near) {
+    const { x, y } = nearestLap(land.anchor, camera);
+    const spot = { x: x * zoom, y: y * zoom };
+    if (dotted.includes(land)) {
+      taken.push({ box: boxAround(spot, DOT_RADIUS * dotScale(zoom) - 1) });
+    } else if (land.isCountry) {
+      taken.push({ box: boxAround(spot, 0), owner: land });
+    }
   }
-  return placed.labels;
+
+  const labels = new Map<Land, Label>();
+  const isFree = (label: Label, box: Box) =>
+    !taken.some(
+      other => other.owner !== label.land && overlaps(other.box, box),
+    );
+  const fits = (label: Label) => {
+    const box = placedBox(label, zoom);
+    return contains(clear, box) && isFree(label, box);
+  };
+  const put = (label: Label | undefined) => {
+    if (label) {
+      labels.set(label.land, label);
+      taken.push({ box: grow(placedBox(label, zoom), -0.5) });
+    }
+  };
+
+  if (pinned) {
+    put(
+      firstLabel(pinned, view, fits) ??
+        firstLabel(pinned, view, label =>
+          contains(clear, placedBox(label, zoom)),
+        ),
+    );
+  }
+  const stillDue = view.kept.filter(
+    ({ land, fromZoom }) => zoom >= fromZoom && isWorthNaming(land, zoom),
+  );
+  for (const label of stillDue) {
+    put(!labels.has(label.land) && fits(label) ? label : undefined);
+  }
+  const unnamed = () =>
+    near.filter(land => !labels.has(land) && isWorthNaming(land, zoom));
+  unnamed().forEach(land => put(firstLabel(land, view, fits)));
+
+  if (view.atRest) {
+    const roomFor = findRoomInView(camera, stage);
+    for (const land of unnamed()) {
+      const [text] = setName(nameIn(land, view.language), view.fontScale);
+      put(
+        roomFor(land, text)
+          .map(({ at, inside }) =>
+            labelAt(land, text, at, 0, 0, 0.9 * zoom, inside),
+          )
+          .find(fits),
+      );
+    }
+  } else {
+    // Under the fingers a name slides out of the view, and does not vanish at its edge.
+    for (const label of stillDue) {
+      const box = placedBox(label, zoom);
+      const leaving =
+        !contains(clear, box) &&
+        overlaps(area, boxAround(label.at, label.text.width / zoom));
+      put(
+        !labels.has(label.land) && leaving && isFree(label, box)
+          ? label
+          : undefined,
+      );
+    }
+  }
+  return [...labels.values()];
 }

@@ -1,7 +1,7 @@
-import coarseBorders from '../../assets/map/coarse-borders.json';
 import lands from '../../assets/map/lands.json';
 import { findCountry, type CountryNames } from '../catalogue';
 import type { Box, Point } from './geometry';
+import type { Spot } from './spot';
 
 /** One of the 199, or other land such as Greenland. Measures are in map units. */
 export interface Land {
@@ -12,23 +12,18 @@ export interface Land {
   anchor: Point;
   /** The side of a square as large as its main polygon. */
   size: number;
-  /** How wide its name may be without seeming to name a neighbour. */
-  room: number;
-  /** Its main polygon and the islands near it. */
+  /** All of it but its smallest outlying islands. It may run on into the next lap. */
   frame: Box;
-  /** All of it, its farthest islands included. */
-  extent: Box;
-  /** Path data of its coarse shape. */
-  d: string;
+  /** Best first. */
+  spots: readonly Spot[];
 }
 
+/** The countries and then other land, each from the largest down. */
 // JSON has arrays where Land has tuples, and names only for other land.
 export const LANDS: readonly Land[] = (lands as unknown as Land[]).map(land => {
   const country = findCountry(land.code);
   return { ...land, names: country?.names ?? land.names, isCountry: !!country };
 });
-
-export const COARSE_BORDERS = coarseBorders.join('');
 
 const byCode = new Map(LANDS.map(land => [land.code, land]));
 

@@ -8,7 +8,7 @@ export interface LatLng {
 /** Map units are points at zoom 1, where the world spans a 390 pt screen. */
 export const WORLD_WIDTH = 390;
 
-/** The map is cut through the Bering Strait, which keeps Russia and Fiji whole. */
+/** Each lap of the world starts in the Bering Strait, which keeps Russia and Fiji whole. */
 const CUT_LNG = -169;
 const NORTH_LAT = 84;
 const SOUTH_LAT = -57;
@@ -22,6 +22,21 @@ const miller = (lat: number) =>
 const EQUATOR_Y = miller(NORTH_LAT);
 export const WORLD_HEIGHT = EQUATOR_Y - miller(SOUTH_LAT);
 
+/** The same place on the first lap. */
+export const wrapX = (x: number) =>
+  x - WORLD_WIDTH * Math.floor(x / WORLD_WIDTH);
+
+/** The same place, on the lap that brings it nearest to `to`. */
+export function nearestX(x: number, to: number) {
+  'worklet';
+  return x + WORLD_WIDTH * Math.round((to - x) / WORLD_WIDTH);
+}
+
+export const nearestLap = ({ x, y }: Point, to: Point): Point => ({
+  x: nearestX(x, to.x),
+  y,
+});
+
 /** Miller's cylindrical projection. */
 export function project({ lat, lng }: LatLng): Point {
   const eastOfCut = lng - CUT_LNG + (lng < CUT_LNG ? 360 : 0);
@@ -29,7 +44,7 @@ export function project({ lat, lng }: LatLng): Point {
 }
 
 export function unproject({ x, y }: Point): LatLng {
-  const lng = x / RADIUS / RADIAN + CUT_LNG;
+  const lng = wrapX(x) / RADIUS / RADIAN + CUT_LNG;
   const stretched = Math.exp((EQUATOR_Y - y) / (1.25 * RADIUS));
   return {
     lat: (Math.atan(stretched) - Math.PI / 4) / 0.4 / RADIAN,

@@ -11,6 +11,12 @@ export const map = {
   ],
   progress: ['Countries visited', '已造訪的國家/地區', '去过的国家/地区'],
   legend: ['Legend', '圖例', '图例'],
+  other: ['Other land', '其他陸地', '其他陆地'],
+  hint: [
+    'Tap a country to stamp it',
+    '點一下國家/地區即可蓋章',
+    '点按国家/地区即可盖章',
+  ],
   zoomIn: ['Zoom in', '放大', '放大'],
   zoomOut: ['Zoom out', '縮小', '缩小'],
   north: ['Move north', '向北移動', '向北移动'],

@@ -1,5 +1,12 @@
 import fc from 'fast-check';
 import { holds } from '../../../../test-support/properties';
+import {
+  anyCamera,
+  between,
+  onItsSide,
+  phone,
+  smallPhone,
+} from '../../../../test-support/stages';
 import { COUNTRIES } from '../../catalogue';
 import { drag, keepOnMap, pinch, toMap, toScreen, zoomAbout } from '../camera';
 import { cameraDuring, fling, hopTo, springBack, stepTo } from '../flight';
@@ -7,21 +14,10 @@ import { cameraFor } from '../framing';
 import { distance } from '../geometry';
 import { getLand } from '../lands';
 import { locate } from '../locate';
-import { WORLD_HEIGHT, WORLD_WIDTH } from '../projection';
-import { coverage, sheetFor } from '../sheet';
+import { nearestLap, project, WORLD_WIDTH } from '../projection';
 
-const between = (min, max) =>
-  fc.integer({ min: min * 100, max: max * 100 }).map(n => n / 100);
-
-const phone = { width: 390, height: 790, clear: [0, 140, 390, 694] };
-const smallPhone = { width: 320, height: 510, clear: [0, 140, 320, 414] };
-const onItsSide = { width: 844, height: 335, clear: [0, 92, 844, 327] };
 const range = { min: 1, max: 64 };
-const cameras = fc.record({
-  x: between(0, WORLD_WIDTH),
-  y: between(0, Math.floor(WORLD_HEIGHT)),
-  zoom: between(2, 32),
-});
+const cameras = anyCamera(2, 32);
 const spots = fc.record({ x: between(0, 390), y: between(0, 790) });
 
 test('the point under the fingers stays under them in a pinch that moves', () => {
@@ -86,24 +82,15 @@ test('a double tap holds its point still all the way', () => {
   );
 });
 
-test('a hop starts and ends without a jump', () => {
+test('a hop starts and ends without a jump, and takes the short way round', () => {
   holds(
     fc.property(cameras, cameras, (from, to) => {
       expect(distance(cameraDuring(hopTo(from, to), 0), from)).toBeCloseTo(0);
-      expect(distance(cameraDuring(hopTo(from, to), 0.99999), to)).toBeCloseTo(
-        0,
-      );
-    }),
-  );
-});
-
-test('a sheet covers the view, and its size does not grow with zoom', () => {
-  holds(
-    fc.property(cameras, camera => {
-      const sheet = sheetFor(camera, phone);
-      expect(coverage(sheet, camera, phone)).toBeCloseTo(1);
-      expect((sheet.box[2] - sheet.box[0]) * sheet.zoom).toBeLessThan(
-        1.51 * phone.width,
+      expect(
+        distance(cameraDuring(hopTo(from, to), 0.99999), nearestLap(to, from)),
+      ).toBeCloseTo(0);
+      expect(Math.abs(hopTo(from, to).to.x - from.x)).toBeLessThanOrEqual(
+        WORLD_WIDTH / 2,
       );
     }),
   );
@@ -112,8 +99,8 @@ test('a sheet covers the view, and its size does not grow with zoom', () => {
 describe.each([phone, smallPhone, onItsSide])(
   'on a $width pt screen',
   stage => {
-    const isClear = (camera, code) => {
-      const { x, y } = toScreen(camera, stage, getLand(code).anchor);
+    const isClear = (camera, code, point = getLand(code).anchor) => {
+      const { x, y } = toScreen(camera, stage, nearestLap(point, camera));
       const [left, top, right, bottom] = stage.clear;
       return x >= left && x <= right && y >= top && y <= bottom;
     };
@@ -133,6 +120,16 @@ describe.each([phone, smallPhone, onItsSide])(
         );
       });
       expect(missed.map(({ iso2 }) => iso2)).toEqual([]);
+    });
+
+    test.each([
+      ['Anchorage', 'US', 61.2, -149.9],
+      ['Honolulu', 'US', 21.3, -157.9],
+      ['Kiritimati', 'KI', 1.9, -157.4],
+      ['Kanton', 'KI', -2.8, -171.7],
+    ])('%s is in the frame of %s', (_name, country, lat, lng) => {
+      const camera = cameraFor({ country }, stage);
+      expect(isClear(camera, country, project({ lat, lng }))).toBe(true);
     });
 
     test("each continent's frame holds its countries, but for Russia", () => {

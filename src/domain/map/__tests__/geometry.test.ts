@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { holds } from '../../../../test-support/properties';
 import { readAddress } from '../address';
+import { clipRings, lineOf } from '../clip';
 import { distanceToEdge, encloses } from '../geometry';
 import { packLine, unpackLine } from '../packedLine';
 import { project, unproject } from '../projection';
@@ -17,18 +18,28 @@ test('projecting can be undone', () => {
   );
 });
 
-test('a packed line unpacks to the vertices of each level', () => {
-  const step = fc.integer({ min: -80000, max: 80000 });
+test('a packed line unpacks to itself', () => {
+  holds(
+    fc.property(fc.array(fc.integer({ min: -200000, max: 200000 })), line => {
+      expect(unpackLine(packLine(line))).toEqual(line);
+    }),
+  );
+});
+
+test('a ring cut to a box encloses the same points there', () => {
+  // Far apart, so that rounding a cut to whole steps moves no edge past the point.
+  const corner = fc.integer({ min: -50, max: 50 }).map(n => n * 1e6);
+  const inside = fc.integer({ min: -2e7, max: 2e7 });
   holds(
     fc.property(
-      fc.array(fc.tuple(step, step, fc.nat(2))),
-      fc.nat(2),
-      (vertices, level) => {
-        expect(unpackLine(packLine(vertices), level)).toEqual(
-          vertices
-            .filter(vertex => vertex[2] <= level)
-            .flatMap(([x, y]) => [x, y]),
-        );
+      fc.array(fc.tuple(corner, corner), { minLength: 3 }),
+      inside,
+      inside,
+      (corners, x, y) => {
+        const ring = corners.flat();
+        fc.pre(distanceToEdge([ring], { x, y }) > 2);
+        const cut = clipRings([lineOf(ring)], [-21e6, -21e6, 21e6, 21e6]);
+        expect(encloses(cut, { x, y })).toBe(encloses([ring], { x, y }));
       },
     ),
   );

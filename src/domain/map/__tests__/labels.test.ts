@@ -1,42 +1,134 @@
 import fc from 'fast-check';
+import { holds } from '../../../../test-support/properties';
+import { anyCamera, phone, smallPhone } from '../../../../test-support/stages';
+import { COUNTRIES, findCountry } from '../../catalogue';
 import { LANGUAGES } from '../../language';
-import { grow, overlaps } from '../geometry';
-import { placeLabels } from '../labels';
+import { viewBox } from '../camera';
+import { cameraFor } from '../framing';
+import { contains, grow, middleOf, overlaps } from '../geometry';
+import { placedBox } from '../labels';
+import { getLand } from '../lands';
+import { locateInScene } from '../locate';
+import { planMarkers } from '../scene';
 
 describe.each(LANGUAGES)('in %s', language => {
+  const markersAt = (camera, more = {}, kept = []) =>
+    planMarkers(
+      camera,
+      {
+        stage: phone,
+        language,
+        fontScale: 1,
+        pinned: null,
+        isMarked: () => false,
+        ...more,
+      },
+      kept,
+      true,
+    );
+  const namedAt = (camera, more) =>
+    markersAt(camera, more).labels.map(({ land }) => land.code);
+
   test.each([1, 2])(
-    'no two names overlap at any zoom, with text at %s×',
+    'no name overlaps another or the edge, with text at %s×',
     fontScale => {
-      const labels = placeLabels(language, fontScale);
-      fc.assert(
-        fc.property(fc.integer({ min: 0, max: 600 }), level => {
-          const zoom = 2 ** (level / 100);
-          const shown = labels
-            .filter(label => label.fromZoom <= zoom)
-            .map(({ land: { code, anchor }, box }) => ({
-              code,
-              box: grow(
-                box.map(
-                  (side, index) =>
-                    side + zoom * (index % 2 ? anchor.y : anchor.x),
-                ),
-                -0.01,
-              ),
-            }));
-          const clashing = shown.filter(a =>
-            shown.some(b => a !== b && overlaps(a.box, b.box)),
+      holds(
+        fc.property(anyCamera(), camera => {
+          const boxes = markersAt(camera, { fontScale }).labels.map(label =>
+            grow(placedBox(label, camera.zoom), -0.5),
           );
-          expect(clashing.map(({ code }) => code)).toEqual([]);
+          const screen = viewBox(camera, phone).map(side => side * camera.zoom);
+          expect(
+            boxes.filter(
+              a =>
+                !contains(screen, a) ||
+                boxes.some(b => a !== b && overlaps(a, b)),
+            ),
+          ).toEqual([]);
         }),
-        { seed: 1, numRuns: 20 },
       );
     },
   );
 
-  test('every country is named by 64×', () => {
-    const named = placeLabels(language, 1).filter(
-      ({ land, fromZoom }) => land.isCountry && fromZoom <= 64,
+  test.each([2, 4, 8, 12, 24, 64, 128])(
+    'at %s×, each name and each label point opens its own land',
+    zoom => {
+      const missed = COUNTRIES.flatMap(({ iso2 }) => {
+        const country = getLand(iso2);
+        const markers = markersAt({ ...country.anchor, zoom });
+        const taps = markers.labels.flatMap(label => {
+          const box = grow(placedBox(label, zoom), -1).map(side => side / zoom);
+          return [
+            middleOf(box),
+            { x: box[0], y: box[1] },
+            { x: box[2], y: box[3] },
+          ].map(at => [at, label.land]);
+        });
+        return [...taps, [country.anchor, country]]
+          .filter(([at, land]) => locateInScene(at, zoom, markers) !== land)
+          .map(([, land]) => land.code);
+      });
+      expect(missed).toEqual([]);
+    },
+  );
+
+  test('every country is named at 64×', () => {
+    expect(
+      COUNTRIES.filter(
+        ({ iso2 }) =>
+          !namedAt({ ...getLand(iso2).anchor, zoom: 64 }).includes(iso2),
+      ),
+    ).toEqual([]);
+  });
+
+  test.each([phone, smallPhone])(
+    'a country that is shown is named on a $width pt screen',
+    stage => {
+      const unnamed = COUNTRIES.filter(
+        ({ iso2 }) =>
+          !namedAt(cameraFor({ country: iso2 }, stage), {
+            stage,
+            pinned: getLand(iso2),
+          }).includes(iso2),
+      );
+      expect(unnamed).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['TR', 38, 25, 48],
+    ['BR', 15, -68, 12],
+    ['RU', 62, 140, 128],
+    ['CA', 52, -75, 90],
+  ])('%s is named where it fills much of the view', (code, lat, lng, zoom) => {
+    expect(namedAt(cameraFor({ place: { lat, lng }, zoom }, phone))).toContain(
+      code,
     );
-    expect(named).toHaveLength(199);
+  });
+
+  test.each([
+    ['EU', phone, 22, ['IT']],
+    ['AS', phone, 20, ['ID', 'PK', 'TH']],
+    ['AF', phone, 28, []],
+    ['NA', phone, 10, []],
+    ['EU', smallPhone, 16, ['IT']],
+  ])('the frame of %s names its countries', (region, stage, least, among) => {
+    const named = namedAt(cameraFor({ region }, stage), { stage }).filter(
+      code => findCountry(code)?.continent === region,
+    );
+    expect(named.length).toBeGreaterThanOrEqual(least);
+    expect(named).toEqual(expect.arrayContaining(among));
+  });
+
+  test('Luxembourg waits for room', () => {
+    expect(namedAt({ ...getLand('LU').anchor, zoom: 16 })).not.toContain('LU');
+  });
+
+  test('a pan leaves the names that are still in view where they are', () => {
+    const camera = cameraFor({ region: 'EU' }, phone);
+    const { labels } = markersAt(camera);
+    const after = markersAt({ ...camera, y: camera.y + 2 }, {}, labels).labels;
+    const ofFrance = all => all.find(({ land }) => land.code === 'FR');
+    expect(ofFrance(after)).toBe(ofFrance(labels));
   });
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { FILL, type Tone } from '../../../components/common/map/colors';
-import { DOT_RADIUS } from '../../../domain/map/dots';
+import { DOT_RADIUS } from '../../../domain/map/dotSize';
 import type { Land } from '../../../domain/map/lands';
 import { themedStyles } from '../../../theme/themedStyles';
 import { usePalette } from '../../../theme/ThemeProvider';
@@ -10,20 +10,24 @@ import { Marker } from './Marker';
 
 interface Props {
   land: Land;
+  /** Of its label point, on the lap in view. */
+  x: number;
   tone: Tone;
+  outlined: boolean;
   zoom: DerivedValue<number>;
 }
 
-export const Dot = memo(({ land, tone, zoom }: Props) => {
+export const Dot = memo(({ land, x, tone, outlined, zoom }: Props) => {
   const styles = useStyles();
   const palette = usePalette();
+  const isPlain = tone === 'unexplored' || tone === 'other';
   return (
-    <Marker at={land.anchor} zoom={zoom} isDot>
+    <Marker x={x} y={land.anchor.y} zoom={zoom} isDot>
+      {outlined && <View testID={`outline-${land.code}`} style={styles.ring} />}
       <View
         testID={`dot-${land.code}`}
         style={[
-          styles.dot,
-          tone === 'unexplored' && styles.unexplored,
+          isPlain ? styles.plain : styles.marked,
           { backgroundColor: palette[FILL[tone]] },
         ]}
       />
@@ -31,17 +35,21 @@ export const Dot = memo(({ land, tone, zoom }: Props) => {
   );
 });
 
-const useStyles = themedStyles(palette => ({
-  dot: {
+const circle = (radius: number, borderWidth: number, borderColor: string) =>
+  ({
     position: 'absolute',
-    left: -DOT_RADIUS,
-    top: -DOT_RADIUS,
-    width: 2 * DOT_RADIUS,
-    height: 2 * DOT_RADIUS,
-    borderRadius: DOT_RADIUS,
-    borderWidth: 1,
-    borderColor: palette.mapBorder,
-  },
-  // Its fill is that of the land around it, and close to the sea's.
-  unexplored: { borderColor: palette.inputBorder },
+    left: -radius,
+    top: -radius,
+    width: 2 * radius,
+    height: 2 * radius,
+    borderRadius: radius,
+    borderWidth,
+    borderColor,
+  }) as const;
+
+const useStyles = themedStyles(palette => ({
+  marked: circle(DOT_RADIUS + 1, 1, palette.card),
+  // Its fill is that of the land around it.
+  plain: circle(DOT_RADIUS - 1, 1, palette.inputBorder),
+  ring: circle(DOT_RADIUS + 4, 2, palette.text),
 }));

@@ -1,40 +1,29 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
-import type { Language } from '../../../domain/language';
 import { toScreen, type Camera, type Size } from '../../../domain/map/camera';
 import type { Land } from '../../../domain/map/lands';
-import { drawingOf, type Sheet } from '../../../domain/map/sheet';
-import type { Statuses } from '../../../domain/status';
-import { layerStyles, placement } from '../utils/layerStyles';
-import { onPixel } from '../utils/onPixel';
-import { Backdrop } from './Backdrop';
+import type { Marks } from '../../../components/common/map/colors';
+import type { SceneStore } from '../hooks/useScene';
+import { layerStyles, onPixel, placement } from '../utils/layerStyles';
 import { Dots, Names } from './Markers';
-import { Outline } from './Outline';
 import { Ripple } from './Ripple';
-import { Shapes } from './Shapes';
+import { TileLevels } from './TileLevels';
 
 interface Props {
   live: DerivedValue<Camera>;
   view: Size;
-  sheet: Sheet;
-  marked: Sheet;
-  statuses: Statuses;
-  language: Language;
+  scene: SceneStore;
+  marks: Marks;
   outlined: Land | null;
-  touched: Land | null;
   earned: Land | null;
 }
 
 /** Everything that the camera moves: pictures, which it scales, and markers, which it does not. */
-export function Layers(props: Props) {
-  const { live, view, sheet, marked, statuses, outlined, touched, earned } =
-    props;
-  const drawing = useMemo(() => drawingOf(sheet), [sheet]);
+export function Layers({ live, view, scene, marks, outlined, earned }: Props) {
   // Markers follow this alone, so a pan costs them nothing.
   const zoom = useDerivedValue(() => live.value.zoom);
 
@@ -53,24 +42,14 @@ export function Layers(props: Props) {
         testID="map-camera"
         style={[layerStyles.origin, layerStyles.moving, pictures]}
       >
-        <Backdrop statuses={statuses} />
-        <Shapes sheet={sheet} drawing={drawing} statuses={statuses} />
-        {outlined && (
-          <Outline land={outlined} sheet={sheet} drawing={drawing} />
-        )}
-        {touched && (
-          <Outline land={touched} sheet={sheet} drawing={drawing} pressed />
-        )}
+        <TileLevels scene={scene} marks={marks} outlined={outlined} />
       </Animated.View>
       <Animated.View style={[layerStyles.origin, layerStyles.moving, markers]}>
-        <Dots area={marked} statuses={statuses} zoom={zoom} />
-        {earned && <Ripple key={earned.code} land={earned} zoom={zoom} />}
-        <Names
-          language={props.language}
-          area={marked}
-          statuses={statuses}
-          zoom={zoom}
-        />
+        <Dots scene={scene} marks={marks} outlined={outlined} zoom={zoom} />
+        {earned && (
+          <Ripple key={earned.code} land={earned} scene={scene} zoom={zoom} />
+        )}
+        <Names scene={scene} marks={marks} zoom={zoom} />
       </Animated.View>
     </View>
   );

@@ -1,31 +1,50 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FILL } from '../../../components/common/map/colors';
-import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { STATUSES } from '../../../domain/status';
-import { floatingShadow, space } from '../../../theme/measures';
+import { floatingShadow, radius, space } from '../../../theme/measures';
+import { themedStyles } from '../../../theme/themedStyles';
 import { usePalette } from '../../../theme/ThemeProvider';
 
-export function Legend() {
+export const Legend = memo(() => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const palette = usePalette();
   return (
-    <Card role="group" aria-label={t('map.legend')} style={styles.card}>
-      {STATUSES.map(status => (
-        <View key={status} style={styles.row}>
+    <View role="group" aria-label={t('map.legend')} style={styles.strip}>
+      {[...STATUSES, 'other' as const].map(tone => (
+        <View key={tone} style={styles.entry}>
           <View
-            style={[styles.swatch, { backgroundColor: palette[FILL[status]] }]}
+            style={[styles.swatch, { backgroundColor: palette[FILL[tone]] }]}
           />
-          <Text variant="badge">{t(`status.${status}`)}</Text>
+          <Text variant="tabLabel">
+            {t(tone === 'other' ? 'map.other' : `status.${tone}`)}
+          </Text>
         </View>
       ))}
-    </Card>
+    </View>
   );
-}
-
-const styles = StyleSheet.create({
-  card: { padding: space.row, gap: 2, boxShadow: floatingShadow },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
 });
+
+const useStyles = themedStyles(palette => ({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.s,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.badge,
+    backgroundColor: palette.card,
+    boxShadow: floatingShadow,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  swatch: {
+    width: 10,
+    height: 10,
+    borderRadius: 3,
+    borderWidth: 0.5,
+    borderColor: palette.inputBorder,
+  },
+}));

@@ -1,6 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
-import { markerPlace } from '../utils/markerPlace';
-import type { MarkerProps } from './Marker.types';
+import { markerPlace, type MarkerProps } from '../utils/markerPlace';
 
 const STYLE = { position: 'absolute', willChange: 'transform' } as const;
 
@@ -8,22 +7,20 @@ const STYLE = { position: 'absolute', willChange: 'transform' } as const;
 let lastListener = 0;
 
 /** Writes its style directly: in a browser, an animated style to each marker takes a whole frame. */
-export function Marker(props: MarkerProps) {
-  const { at, zoom, fromZoom = 0, isDot = false, children } = props;
+export function Marker({ x, y, zoom, isDot = false, children }: MarkerProps) {
   const element = useRef<HTMLDivElement>(null);
 
   useLayoutEffect(() => {
-    const marker = element.current!;
-    const place = (now: number) => {
-      const { x, y, scale } = markerPlace(at, now, isDot);
-      marker.style.transform = `matrix(${scale}, 0, 0, ${scale}, ${x}, ${y})`;
-      marker.hidden = now < fromZoom;
+    const { style } = element.current!;
+    const move = (now: number) => {
+      const place = markerPlace({ x, y }, now, isDot);
+      style.transform = `matrix(${place.scale}, 0, 0, ${place.scale}, ${place.x}, ${place.y})`;
     };
     const id = --lastListener;
-    place(zoom.value);
-    zoom.addListener(id, place);
+    move(zoom.value);
+    zoom.addListener(id, move);
     return () => zoom.removeListener(id);
-  }, [at, zoom, fromZoom, isDot]);
+  }, [x, y, zoom, isDot]);
 
   return (
     <div ref={element} style={STYLE}>

@@ -1,60 +1,30 @@
 import { memo } from 'react';
-import { Circle, Path } from 'react-native-svg';
-import { MapSvg, stepsFor } from '../../../components/common/map/MapSvg';
-import { DOT_RADIUS, dotScale, hasDot } from '../../../domain/map/dots';
-import { grow, overlaps } from '../../../domain/map/geometry';
+import { Path } from 'react-native-svg';
 import type { Land } from '../../../domain/map/lands';
-import { GRID } from '../../../domain/map/pathData';
-import { cutOut, type Drawing, type Sheet } from '../../../domain/map/sheet';
+import type { Tile } from '../../../domain/map/tilePlan';
 import { usePalette } from '../../../theme/ThemeProvider';
-import { OnMap } from './OnMap';
+import { TileSvg } from './TileSvg';
 
-/** Points between a dot and the ring around it. */
-const RING_GAP = 4;
+/** Points. A wide line would drown a far-out coast. */
+const widthAt = (level: number) => Math.min(1.75, 0.75 + level / 8);
 
-interface Props {
-  land: Land;
-  sheet: Sheet;
-  drawing: Drawing;
-  /** Also shades the land, as a pressed button is shaded. */
-  pressed?: boolean;
-}
-
-/** On a small Svg of its own, because a phone redraws a whole Svg for any change in it. */
-export const Outline = memo(({ land, sheet, drawing, pressed }: Props) => {
+/** A land's part of one tile. It has an Svg of its own, because a phone redraws a whole Svg for any change in it. */
+export const Outline = memo(({ land, tile }: { land: Land; tile: Tile }) => {
   const palette = usePalette();
-  const { zoom } = sheet;
-  const ring = DOT_RADIUS * dotScale(zoom) + RING_GAP;
-  const extent = grow(land.extent, (ring + 2) / zoom);
-  if (!overlaps(extent, sheet.box)) {
-    return null;
-  }
-  const patch = cutOut(sheet, extent);
-  const paint = {
-    fill: palette.text,
-    fillOpacity: pressed ? 0.18 : 0,
-    stroke: palette.text,
-    strokeWidth: stepsFor(Math.min(1.75, 0.5 + zoom / 4), zoom),
-  };
-  const shape = drawing.shapes.find(each => each.land === land);
+  const shape = tile.drawing.shapes.find(each => each.land === land);
   return (
-    <OnMap sheet={patch}>
-      <MapSvg sheet={patch}>
+    shape && (
+      <TileSvg tile={tile}>
         <Path
           testID={`outline-${land.code}`}
-          d={shape?.d ?? ''}
-          strokeLinejoin="round"
-          {...paint}
+          d={shape.d}
+          fill={palette.text}
+          fillOpacity={0.12}
+          stroke={palette.text}
+          strokeWidth={widthAt(tile.level) * tile.drawing.stepsToAPoint}
+          strokeLinejoin="bevel"
         />
-        {hasDot(land) && (
-          <Circle
-            cx={land.anchor.x * GRID}
-            cy={land.anchor.y * GRID}
-            r={stepsFor(ring, zoom)}
-            {...paint}
-          />
-        )}
-      </MapSvg>
-    </OnMap>
+      </TileSvg>
+    )
   );
 });

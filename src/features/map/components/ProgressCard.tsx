@@ -1,4 +1,5 @@
 import List from 'lucide-react-native/icons/list';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
@@ -13,7 +14,7 @@ interface Props {
   onOpenList: () => void;
 }
 
-export function ProgressCard({ progress, onOpenList }: Props) {
+export const ProgressCard = memo(({ progress, onOpenList }: Props) => {
   const { t } = useTranslation();
   const { visited, total, percent } = progress;
   return (
@@ -29,6 +30,11 @@ export function ProgressCard({ progress, onOpenList }: Props) {
           <Text variant="rowTitle">{formatPercent(percent)}</Text>
         </View>
         <ProgressBar label={t('map.progress')} value={visited} total={total} />
+        {visited === 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t('map.hint')}
+          </Text>
+        )}
       </View>
       <IconButton
         label={t('map.list')}
@@ -38,7 +44,7 @@ export function ProgressCard({ progress, onOpenList }: Props) {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

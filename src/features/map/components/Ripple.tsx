@@ -7,8 +7,11 @@ import Animated, {
   withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import type { Land } from '../../../domain/map/lands';
+import { nearestLap } from '../../../domain/map/projection';
 import { themedStyles } from '../../../theme/themedStyles';
+import type { SceneStore } from '../hooks/useScene';
 import { Marker } from './Marker';
 
 const RADIUS = 36;
@@ -17,8 +20,18 @@ const WAVES = 3;
 const WAVE = 800;
 export const RIPPLE_DURATION = WAVES * WAVE;
 
+interface Props {
+  land: Land;
+  scene: SceneStore;
+  zoom: DerivedValue<number>;
+}
+
 /** Rings that spread from a country. With reduced motion they end at once, unseen. */
-export function Ripple(props: { land: Land; zoom: DerivedValue<number> }) {
+export function Ripple({ land, scene, zoom }: Props) {
+  const { x, y } = nearestLap(
+    land.anchor,
+    useStore(scene, state => state.restedAt),
+  );
   const styles = useStyles();
   const spread = useSharedValue(0);
   useEffect(() => {
@@ -33,9 +46,9 @@ export function Ripple(props: { land: Land; zoom: DerivedValue<number> }) {
     transform: [{ scale: 0.15 + 0.85 * spread.value }],
   }));
   return (
-    <Marker at={props.land.anchor} zoom={props.zoom}>
+    <Marker x={x} y={y} zoom={zoom}>
       <Animated.View
-        testID={`earned-${props.land.code}`}
+        testID={`earned-${land.code}`}
         style={[styles.ring, spreading]}
       />
     </Marker>
@@ -55,6 +68,6 @@ const useStyles = themedStyles(palette => ({
     // Keeps the ring in sight over visited land, which has its colour.
     outlineWidth: 2,
     outlineStyle: 'solid',
-    outlineColor: palette.mapBorder,
+    outlineColor: palette.card,
   },
 }));

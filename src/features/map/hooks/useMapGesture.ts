@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Gesture, type TouchData } from 'react-native-gesture-handler';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { drag, pinch, zoomAbout } from '../../../domain/map/camera';
+import { drag, isNear, pinch, zoomAbout } from '../../../domain/map/camera';
 import { fling, stepTo } from '../../../domain/map/flight';
 import {
   worldCamera,
@@ -17,6 +17,8 @@ import type { Taps } from './useTaps';
 
 /** Points that a finger may slip and still tap. */
 const TAP_SLOP = 8;
+/** With no more than this still to go, the map is barely moving, and a touch on it is a tap. */
+const BARELY_MOVING = { pan: 45, zoom: 0.08 };
 /** Points a second. */
 const SLOWEST_FLING = 150;
 /** Milliseconds. No fling follows a finger that rested this long, or a pinch this recent. */
@@ -41,7 +43,7 @@ export function useMapGesture(
   const pinched = useSharedValue({ at: 0, x: 0, y: 0 });
 
   return useMemo(() => {
-    const { current, isFlying, hold, settle, fly } = rig;
+    const { current, destination, hold, settle, fly } = rig;
     const { press, lift, cancel } = taps;
     const range = zoomRange(stage);
     const world = worldCamera(stage);
@@ -97,7 +99,7 @@ export function useMapGesture(
         now - pinched.value.at > FLING_WINDOW;
       // The margins keep rounding from counting as a pinch past the limit.
       if (camera.zoom < range.min * 0.999) {
-        fly(stepTo(camera, world));
+        fly(stepTo(camera, { ...world, x: camera.x }));
       } else if (camera.zoom > range.max * 1.001) {
         fly(stepTo(camera, zoomAbout(camera, stage, pinched.value, 1, range)));
       } else if (flung) {
@@ -115,8 +117,8 @@ export function useMapGesture(
         const isFirst = grip.value.count === 0;
         regrip(event.allTouches);
         if (isFirst) {
-          const stopsFlight = isFlying();
           const camera = current();
+          const stopsFlight = !isNear(camera, destination(), BARELY_MOVING);
           hold(camera);
           mayTap.value = true;
           scheduleOnRN(press, grip.value, camera, stopsFlight);

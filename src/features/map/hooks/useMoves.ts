@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { shift, zoomAbout, type Camera } from '../../../domain/map/camera';
+import {
+  boxOnMap,
+  shift,
+  zoomAbout,
+  type Camera,
+} from '../../../domain/map/camera';
 import { hopTo, stepTo } from '../../../domain/map/flight';
 import {
   cameraFor,
@@ -8,9 +13,9 @@ import {
   zoomRange,
   type Stage,
 } from '../../../domain/map/framing';
-import { overlaps, type Point } from '../../../domain/map/geometry';
+import { type Point } from '../../../domain/map/geometry';
 import type { Land } from '../../../domain/map/lands';
-import { viewBox } from '../../../domain/map/sheet';
+import { isLandIn, tierDrawnAt } from '../../../domain/map/shapesAt';
 import type { CameraRig } from './useCamera';
 
 const ZOOM_STEP = 2;
@@ -28,9 +33,13 @@ export function useMoves(rig: CameraRig, stage: Stage, onMove: () => void) {
       onMove();
       scheduleOnUI(() => {
         const to = zoomAbout(destination(), stage, focus, factor, range);
-        fly(stepTo(current(), to.zoom > range.min ? to : world));
+        fly(
+          stepTo(current(), to.zoom > range.min ? to : { ...world, x: to.x }),
+        );
       });
     };
+
+    const flyTo = (to: Camera) => scheduleOnUI(() => fly(hopTo(current(), to)));
 
     return {
       zoomIn: (focus: Point = centre) => zoomBy(ZOOM_STEP, focus),
@@ -48,17 +57,22 @@ export function useMoves(rig: CameraRig, stage: Stage, onMove: () => void) {
         );
       },
       settle: () => scheduleOnUI(settle),
-      flyTo: (to: Camera) => scheduleOnUI(() => fly(hopTo(current(), to))),
+      flyTo,
       /** Flies to a country only if none of it is in view. */
       reveal(land: Land) {
-        const { extent } = land;
-        const to = cameraFor({ country: land.code }, stage);
-        scheduleOnUI(() => {
-          if (!overlaps(extent, viewBox(destination(), stage, 0))) {
-            scheduleOnRN(onMove);
-            fly(hopTo(current(), to));
+        const flyUnlessSeen = (camera: Camera) => {
+          if (
+            !isLandIn(
+              land,
+              boxOnMap(camera, stage, stage.clear),
+              tierDrawnAt(camera.zoom),
+            )
+          ) {
+            onMove();
+            flyTo(cameraFor({ country: land.code }, stage));
           }
-        });
+        };
+        scheduleOnUI(() => scheduleOnRN(flyUnlessSeen, destination()));
       },
       /** After the stage changes: to a new framing, or where it was, within the new limits. */
       refit(to: Camera | null) {

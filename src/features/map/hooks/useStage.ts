@@ -1,6 +1,13 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import { Dimensions, type View } from 'react-native';
 import type { Stage } from '../../../domain/map/framing';
+import type { Box } from '../../../domain/map/geometry';
 
 function windowStage(): Stage {
   const { width, height } = Dimensions.get('window');
@@ -8,23 +15,23 @@ function windowStage(): Stage {
 }
 
 /** Null while the screen is hidden, and so has no size. */
-function readStage(screen: View | null, gap: View | null): Stage | null {
-  const outer = screen?.getBoundingClientRect?.();
-  const inner = gap?.getBoundingClientRect?.();
-  if (!outer?.width || !inner) {
+function readStage(...parts: RefObject<View | null>[]): Stage | null {
+  const [screen, gap, buttons] = parts.map(part =>
+    part.current?.getBoundingClientRect?.(),
+  );
+  if (!screen?.width || !gap || !buttons) {
     return null;
   }
-  const left = Math.round(inner.x - outer.x);
-  const top = Math.round(inner.y - outer.y);
+  const within = ({ x, y, width, height }: typeof screen): Box => {
+    const left = Math.round(x - screen.x);
+    const top = Math.round(y - screen.y);
+    return [left, top, left + Math.round(width), top + Math.round(height)];
+  };
   return {
-    width: outer.width,
-    height: outer.height,
-    clear: [
-      left,
-      top,
-      left + Math.round(inner.width),
-      top + Math.round(inner.height),
-    ],
+    width: screen.width,
+    height: screen.height,
+    clear: within(gap),
+    buttons: within(buttons),
   };
 }
 
@@ -35,10 +42,11 @@ const isSame = (a: Stage | null, b: Stage) =>
 export function useStage() {
   const screen = useRef<View>(null);
   const gap = useRef<View>(null);
+  const buttons = useRef<View>(null);
   const [stage, setStage] = useState<Stage | null>(null);
 
   const onLayout = useCallback(() => {
-    const measured = readStage(screen.current, gap.current);
+    const measured = readStage(screen, gap, buttons);
     setStage(old => {
       const next = measured ?? old ?? windowStage();
       return isSame(old, next) ? old : next;
@@ -50,5 +58,6 @@ export function useStage() {
     stage,
     screenProps: { ref: screen, onLayout },
     gapProps: { ref: gap, onLayout },
+    buttonsRef: buttons,
   };
 }

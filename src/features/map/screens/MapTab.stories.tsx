@@ -15,9 +15,16 @@ const meta = {
   args: {
     statuses: SOME_STATUSES,
     subject: WORLD,
-    outlined: null,
+    selected: null,
+    shown: null,
     earned: null,
+    onLift: nothing,
+    onAim: nothing,
     onTap: nothing,
+    onRestAt: nothing,
+    onStartSelecting: nothing,
+    onCancelSelecting: nothing,
+    onContinue: nothing,
     onMove: nothing,
     onChooseRegion: nothing,
     onSurprise: nothing,
@@ -30,7 +37,10 @@ type Story = StoryObj<typeof meta>;
 export const Empty: Story = { args: { statuses: NO_STATUSES } };
 export const Europe: Story = { args: { subject: { region: 'EU' } } };
 export const ShownCountry: Story = {
-  args: { subject: { country: 'LS' }, outlined: getLand('LS') },
+  args: { subject: { country: 'LS' }, shown: getLand('LS') },
+};
+export const Selecting: Story = {
+  args: { subject: { region: 'EU' }, selected: ['DE', 'PL', 'LI'] },
 };
 export const JustStamped: Story = { args: { earned: getLand('FR') } };
 export const WholeWorld: Story = { args: { statuses: ALL_VISITED } };

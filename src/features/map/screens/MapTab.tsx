@@ -10,10 +10,23 @@ import { showToast } from '../../../components/common/toast';
 import { COUNTRIES, findCountry } from '../../../domain/catalogue';
 import { nameIn } from '../../../domain/language';
 import { readAddress } from '../../../domain/map/address';
-import { WORLD, type Subject } from '../../../domain/map/framing';
+import {
+  homeMeridian,
+  type Region,
+  type Subject,
+} from '../../../domain/map/framing';
 import { getLand, type Land } from '../../../domain/map/lands';
+import { useSelectionBack } from '../../../hooks/useSelectionBack';
+import { useShowCountries } from '../../../hooks/useShowCountries';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useJournal } from '../../../store/journal';
+import { keepLastView, lastView } from '../../../store/mapView';
+import {
+  startSelecting,
+  stopSelecting,
+  toggleSelected,
+  useSelection,
+} from '../../../store/selection';
 import type { StackRoutes, TabRoutes } from '../../../types/routes';
 import { useEarned } from '../hooks/useEarned';
 import { MapTabView } from './MapTab.view';
@@ -26,14 +39,19 @@ export function MapTab() {
   const { lat, lng, zoom, show } =
     useRoute<RouteProp<TabRoutes, 'Map'>>().params ?? {};
   const statuses = useJournal(journal => journal.statuses);
+  const selected = useSelection(selection => selection.codes);
   const earned = useEarned();
+  const showCountries = useShowCountries();
+  useSelectionBack();
 
   const address = useMemo(
     () => readAddress({ lat, lng, zoom }),
     [lat, lng, zoom],
   );
-  const [subject, setSubject] = useState<Subject | null>(address ?? WORLD);
-  const [outlined, setOutlined] = useState<Land | null>(null);
+  const [subject, setSubject] = useState<Subject | null>(
+    () => address ?? lastView ?? homeMeridian(new Date().getFullYear()),
+  );
+  const [shown, setShown] = useState<Land | null>(null);
 
   useEffect(() => {
     if (address) {
@@ -45,24 +63,48 @@ export function MapTab() {
     const country = findCountry(show);
     if (country) {
       setSubject({ country: country.iso2 });
-      setOutlined(getLand(country.iso2));
+      setShown(getLand(country.iso2));
       // Cleared, so that asking for the same country again is a change.
       navigation.setParams({ show: undefined });
     }
   }, [show, navigation]);
 
-  const onMove = useCallback(() => setSubject(null), []);
+  const actions = useMemo(
+    () => ({
+      onMove: () => setSubject(null),
+      onLift: () => setShown(null),
+      onAim({ code, isCountry }: Land) {
+        if (isCountry) {
+          navigation.preload('CountryDetail', { iso2: code });
+        }
+      },
+      onChooseRegion(region: Region) {
+        setSubject({ region });
+        setShown(null);
+      },
+      onSurprise: () => navigation.navigate('RandomPicker'),
+      onOpenList: () => showCountries(),
+      onContinue: () => navigation.navigate('TripSheet'),
+    }),
+    [navigation, showCountries],
+  );
+
   const onTap = useCallback(
     (land: Land) => {
-      setOutlined(null);
-      if (land.isCountry) {
-        navigation.navigate('CountryDetail', { iso2: land.code });
-      } else {
+      // Something else may have been pressed while a double tap was being ruled out.
+      if (!navigation.isFocused()) {
+        return;
+      }
+      if (!land.isCountry) {
         const name = nameIn(land, language);
         showToast(
           t('map.otherLand', { name, total: COUNTRIES.length }),
           'info',
         );
+      } else if (useSelection.getState().codes) {
+        toggleSelected(land.code);
+      } else {
+        navigation.navigate('CountryDetail', { iso2: land.code });
       }
     },
     [navigation, t, language],
@@ -70,18 +112,16 @@ export function MapTab() {
 
   return (
     <MapTabView
+      {...actions}
       statuses={statuses}
+      selected={selected}
       subject={subject}
-      outlined={outlined}
+      shown={shown}
       earned={earned}
       onTap={onTap}
-      onMove={onMove}
-      onChooseRegion={region => {
-        setSubject({ region });
-        setOutlined(null);
-      }}
-      onSurprise={() => navigation.navigate('RandomPicker')}
-      onOpenList={() => navigation.navigate('Countries')}
+      onRestAt={keepLastView}
+      onStartSelecting={startSelecting}
+      onCancelSelecting={stopSelecting}
     />
   );
 }

@@ -1,40 +1,71 @@
-import Dices from 'lucide-react-native/icons/dices';
-import { useRef } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../../components/ui/Button';
-import { ChoiceChips } from '../../../components/ui/ChoiceChips';
-import { CONTINENTS } from '../../../domain/catalogue';
-import type { Region } from '../../../domain/map/framing';
+import type { Marks, Tone } from '../../../components/common/map/colors';
+import { SelectionBar } from '../../../components/common/SelectionBar';
+import type { Camera } from '../../../domain/map/camera';
+import {
+  cameraFor,
+  limitAt,
+  placeOf,
+  type Place,
+  type Region,
+} from '../../../domain/map/framing';
 import { measureProgress } from '../../../domain/progress';
+import type { Statuses } from '../../../domain/status';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { Legend } from '../components/Legend';
+import { MapButtons } from '../components/MapButtons';
 import { ProgressCard } from '../components/ProgressCard';
+import { RegionChips } from '../components/RegionChips';
 import { WorldMap, type WorldMapProps } from '../components/WorldMap';
 import { ZoomButtons } from '../components/ZoomButtons';
 import type { Moves } from '../hooks/useMoves';
 import { useStage } from '../hooks/useStage';
 import { useStyles } from './MapTab.styles';
 
-const REGIONS: readonly Region[] = ['world', ...CONTINENTS];
-
 interface Props extends WorldMapProps {
+  statuses: Statuses;
+  /** The countries picked for a trip, or null outside that mode. */
+  selected: readonly string[] | null;
+  onRestAt: (place: Place) => void;
   onChooseRegion: (region: Region) => void;
   onSurprise: () => void;
   onOpenList: () => void;
+  onStartSelecting: () => void;
+  onCancelSelecting: () => void;
+  onContinue: () => void;
 }
 
 export function MapTabView(props: Props) {
-  const { onChooseRegion, onSurprise, onOpenList, ...map } = props;
+  const { statuses, selected, subject, onRestAt } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const { stage, screenProps, gapProps } = useStage();
+  const { stage, screenProps, gapProps, buttonsRef } = useStage();
   const moves = useRef<Moves>(null);
 
-  const progress = measureProgress(map.statuses);
+  const marks = useMemo(
+    (): Marks =>
+      new Map<string, Tone>([
+        ...statuses,
+        ...(selected ?? []).map(code => [code, 'selected'] as const),
+      ]),
+    [statuses, selected],
+  );
+  const [restingLimit, setRestingLimit] =
+    useState<ReturnType<typeof limitAt>>(null);
+  const onRest = useCallback(
+    (camera: Camera) => {
+      setRestingLimit(limitAt(camera, stage!));
+      onRestAt(placeOf(camera, stage!));
+    },
+    [stage, onRestAt],
+  );
+
+  const progress = useMemo(() => measureProgress(statuses), [statuses]);
   const { visited, wish, total } = progress;
   const wide = !!stage && stage.width > 1.3 * stage.height;
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
@@ -43,52 +74,65 @@ export function MapTabView(props: Props) {
     <View {...screenProps} style={styles.screen}>
       {stage && (
         <WorldMap
-          {...map}
           ref={moves}
           stage={stage}
+          marks={marks}
+          subject={subject}
+          shown={props.shown}
+          earned={props.earned}
+          selecting={selected !== null}
           language={language}
           labelOf={action => t(`map.${action}`)}
           summary={t('map.summary', { visited, wish, total })}
+          onLift={props.onLift}
+          onAim={props.onAim}
+          onTap={props.onTap}
+          onMove={props.onMove}
+          onRest={onRest}
         />
       )}
       <View style={[styles.statusBarShade, { height: top }]} />
       <View style={[styles.overlays, safe]}>
-        <View style={[styles.header, wide && styles.wideHeader]}>
+        <View style={[styles.header, wide && styles.sideBySide]}>
           <View style={[styles.progress, wide && styles.wideProgress]}>
-            <ProgressCard progress={progress} onOpenList={onOpenList} />
+            <ProgressCard progress={progress} onOpenList={props.onOpenList} />
           </View>
-          <View style={[styles.regions, wide && styles.wideRegions]}>
-            <ChoiceChips
-              label={t('map.regions')}
-              options={REGIONS}
-              chosen={
-                map.subject && 'region' in map.subject
-                  ? map.subject.region
-                  : null
-              }
-              labelOf={region =>
-                t(region === 'world' ? 'map.world' : `continent.${region}`)
-              }
-              onChoose={onChooseRegion}
+          <View style={[styles.open, wide && styles.rest]}>
+            <RegionChips
+              chosen={subject && 'region' in subject ? subject.region : null}
+              onChoose={props.onChooseRegion}
             />
           </View>
         </View>
-        <View style={styles.body}>
-          <View {...gapProps} style={[styles.gap, wide && styles.wideGap]} />
-          <View style={styles.footer}>
+        <View {...gapProps} style={styles.gap}>
+          <View ref={buttonsRef} style={styles.zoom}>
+            <ZoomButtons
+              moves={moves}
+              limit={
+                subject && stage
+                  ? limitAt(cameraFor(subject, stage), stage)
+                  : restingLimit
+              }
+            />
+          </View>
+        </View>
+        <View style={[styles.open, wide && styles.sideBySide]}>
+          <View style={styles.legend}>
             <Legend />
-            <View style={styles.actions}>
-              <ZoomButtons
-                onZoomIn={() => moves.current?.zoomIn()}
-                onZoomOut={() => moves.current?.zoomOut()}
+          </View>
+          <View style={[styles.open, wide && styles.rest]}>
+            {selected ? (
+              <SelectionBar
+                count={selected.length}
+                onCancel={props.onCancelSelecting}
+                onContinue={props.onContinue}
               />
-              <Button
-                label={t('map.surpriseMe')}
-                icon={Dices}
-                onPress={onSurprise}
-                style={styles.surprise}
+            ) : (
+              <MapButtons
+                onStartSelecting={props.onStartSelecting}
+                onSurprise={props.onSurprise}
               />
-            </View>
+            )}
           </View>
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 
 export const layerStyles = StyleSheet.create({
   /** Has no size, so a transform works about its corner and no rounding is magnified. */
@@ -24,4 +24,12 @@ export function placement(x: number, y: number, scale: number) {
       { scaleY: scale },
     ],
   };
+}
+
+const PIXELS_TO_A_POINT = PixelRatio.get();
+
+/** Text that is moved by a part of a pixel blurs. PixelRatio's own rounding is no worklet. */
+export function onPixel(points: number) {
+  'worklet';
+  return Math.round(points * PIXELS_TO_A_POINT) / PIXELS_TO_A_POINT;
 }
