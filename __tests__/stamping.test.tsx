@@ -12,12 +12,12 @@ import {
   restartApp,
   stampCountry,
   stampVisit,
-  swipeAway,
   textOf,
   textsOfAll,
   type,
   wait,
 } from '../test-support/app';
+import { swipeAway } from '../test-support/swipe';
 import { fillOnMap, tapCountryOnMap } from '../test-support/map';
 
 beforeEach(launchApp);
@@ -108,12 +108,12 @@ test('check 6: deleting the last stamp leaves a once-wished country unexplored',
   expect(textOf('count-AS')).toBe('1 / 51');
 
   await openCountry('JP');
-  await swipeAway('2024-04-01', 30);
+  await swipeAway('1 Apr 2024', 30);
   expect(screen.queryByText('Delete this stamp?')).toBeNull();
-  await swipeAway('2024-04-01');
+  await swipeAway('1 Apr 2024');
   await press('Cancel');
   expect(textsOfAll('stamp')).toHaveLength(1);
-  await swipeAway('2024-04-01');
+  await swipeAway('1 Apr 2024');
   await press('Delete');
   expect(textOf('country-card')).toBe('Japan Asia Unexplored');
   await press('Back');

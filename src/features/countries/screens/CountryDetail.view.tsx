@@ -3,10 +3,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import StampIcon from 'lucide-react-native/icons/stamp';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CardList } from '../../../components/common/CardList';
 import { CountryCard } from '../../../components/common/CountryCard';
 import { LoadFailed } from '../../../components/common/LoadFailed';
 import { Screen } from '../../../components/common/Screen';
+import { SwipeList } from '../../../components/common/SwipeList';
 import { WishButton } from '../../../components/common/WishButton';
 import { Button } from '../../../components/ui/Button';
 import { ButtonPair } from '../../../components/ui/ButtonPair';
@@ -76,16 +76,16 @@ export function CountryDetailView(props: Props) {
   );
   return (
     <Screen title={nameIn(country, useLanguage())} onBack={props.onBack}>
-      <CardList
+      <SwipeList
         testID="stamp-list"
         data={stamps}
-        keyExtractor={stamp => stamp.id}
         onEndReached={props.onEndReached}
         onEndReachedThreshold={3}
         ListHeaderComponent={header}
-        renderItem={({ item }) => (
+        onDelete={props.onDelete}
+        renderRow={stamp => (
           <StampRow
-            stamp={item}
+            stamp={stamp}
             onEdit={props.onEdit}
             onDelete={props.onDelete}
           />
