@@ -28,7 +28,6 @@ export function Tabs() {
       detachInactiveScreens={Platform.OS !== 'android'}
       tabBar={renderTabBar}
       screenLayout={renderScreen}
-      // No freezeOnBlur: react-freeze can render without end when the theme changes.
       screenOptions={{ headerShown: false }}
     >
       {/* An erase also drops what a tab holds for itself: a search, a draft, the map's view. */}
