@@ -4,10 +4,11 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { LoadingSign } from './src/components/common/LoadingSign';
-import { StorageProblemScreen } from './src/components/common/StorageProblemScreen';
 import { ToastHost } from './src/components/common/toast';
 import { WriteNotice } from './src/components/common/WriteNotice';
+import { CrashRescue, StorageRescue } from './src/features/rescue';
 import { useLook } from './src/hooks/useLook';
 import { RootStack } from './src/navigation/RootStack';
 import { retryUnshown, useWrites } from './src/store/database';
@@ -22,17 +23,21 @@ function Writes() {
   return notice && <WriteNotice notice={notice} onRetry={retryUnshown} />;
 }
 
+const renderCrash = (reset: () => void) => <CrashRescue onRedraw={reset} />;
+
 function Page() {
   const styles = useStyles();
   const phase = useLifecycle(state => state.phase);
   return (
     <GestureHandlerRootView style={styles.page}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {phase === 'ready' && <RootStack />}
-        {phase === 'slow' && <LoadingSign />}
-        {typeof phase === 'object' && (
-          <StorageProblemScreen problem={phase.problem} onRetry={startApp} />
+        {phase === 'ready' && (
+          <ErrorBoundary fallback={renderCrash}>
+            <RootStack />
+          </ErrorBoundary>
         )}
+        {phase === 'slow' && <LoadingSign />}
+        {typeof phase === 'object' && <StorageRescue problem={phase.problem} />}
         <Writes />
         <ToastHost />
       </SafeAreaProvider>

@@ -10,9 +10,11 @@ import {
   type,
   wait,
 } from '../test-support/app';
+import { device } from '../test-support/device';
 import { disk } from '../test-support/nativeSqlite';
 
 const FAILED = "Couldn't save — try again";
+const NOT_SHOWN = "Saved, but the screen couldn't be updated";
 const count = table => disk.run(`SELECT * FROM ${table}`).length;
 
 beforeEach(async () => {
@@ -39,6 +41,7 @@ test('a write that fails halfway changes nothing, and keeps the sheet and its te
   await press('Save');
   expect(screen.getByText(FAILED)).toBeOnTheScreen();
   expect([count('stamps'), count('wishes')]).toEqual([0, 1]);
+  expect(device.log).toEqual(['Failed write: database or disk is full']);
 
   disk.failing = null;
   await press('Save');
@@ -90,4 +93,41 @@ test('stamps that cannot be read offer Retry', async () => {
   disk.failing = null;
   await press('Retry');
   expect(screen.queryByText("Couldn't load this")).toBeNull();
+});
+
+test('a failed read after a good write is no failed save, and Retry shows the write', async () => {
+  await press('Stamp visit');
+  disk.failing = /^SELECT/;
+  await press('Save');
+  expect(screen.queryByText(FAILED)).toBeNull();
+  expect(screen.getByText(NOT_SHOWN)).toBeOnTheScreen();
+  expect(count('stamps')).toBe(1);
+  expect(device.log).toEqual([
+    'Failed read after a write: database or disk is full',
+  ]);
+
+  disk.failing = null;
+  await press('Retry');
+  expect(screen.queryByText(NOT_SHOWN)).toBeNull();
+  expect(textsOfAll('stamp')).toEqual(['15 Mar 2026']);
+});
+
+test('a slow erase is reported only once it has landed', async () => {
+  let release;
+  await press('Add to wish list');
+  await press('Back');
+  await openTab('Profile');
+  await press('Erase all data');
+  await press('Continue');
+  disk.holdCommit = new Promise(resolve => (release = resolve));
+  await press('Erase everything');
+  await wait(11000);
+  expect(screen.getByText('Still saving…')).toBeOnTheScreen();
+  expect(screen.queryByText(FAILED)).toBeNull();
+  expect(count('wishes')).toBe(1);
+
+  release();
+  await wait();
+  expect(screen.getByText('All data erased')).toBeOnTheScreen();
+  expect(count('wishes')).toBe(0);
 });

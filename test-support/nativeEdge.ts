@@ -2,12 +2,17 @@
 import { AppState, NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { device } from './device';
+import { documents, FileAccess, RNDocumentPicker } from './nativeFiles';
 import { disk, nativeSqlite } from './nativeSqlite';
 
 const mockDevice = device;
 
 setUpTests();
-NativeModules.SQLite = nativeSqlite;
+Object.assign(NativeModules, {
+  SQLite: nativeSqlite,
+  FileAccess,
+  RNDocumentPicker,
+});
 
 // Hermes has none of these.
 delete Intl.PluralRules;
@@ -77,5 +82,6 @@ console.warn = (line, ...more) =>
 beforeEach(() => {
   device.reset();
   disk.wipe();
+  documents.reset();
   return require('@react-native-async-storage/async-storage').default.clear();
 });

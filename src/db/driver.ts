@@ -14,6 +14,12 @@ export interface SqlDriver {
   close(): Promise<void>;
 }
 
+/** A file that the traveller has chosen, and that has not been read yet. */
+export interface ChosenFile {
+  size: number;
+  text(): Promise<string>;
+}
+
 /** These last only as long as a connection, and write nothing to the file. */
 export const CONNECTION_PRAGMAS = [
   'PRAGMA foreign_keys = ON',

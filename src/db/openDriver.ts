@@ -3,6 +3,7 @@ import SQLite, {
   type SQLiteDatabase,
 } from 'react-native-sqlite-storage';
 import { DATABASE_NAME, type SqlDriver, type Statement } from './driver';
+import { emptyOutbox } from './files';
 
 // The library has this method; its published types do not.
 type Database = SQLiteDatabase & {
@@ -39,7 +40,8 @@ export async function openDriver(): Promise<SqlDriver> {
         database.sqlBatch(statements, resolve, reject),
       ),
     // secure_delete zeroes the text, but a write-ahead log still holds old pages.
-    dropOldCopies: () => query('PRAGMA wal_checkpoint(TRUNCATE)'),
+    dropOldCopies: () =>
+      Promise.all([query('PRAGMA wal_checkpoint(TRUNCATE)'), emptyOutbox()]),
     close: () =>
       new Promise(resolve => {
         // The library refuses to close until a failed statement has left its queue.

@@ -1,9 +1,16 @@
 // What a stored row must be for the app to show it. Any other is kept, and skipped.
 import { findCountry } from './catalogue';
-import { ROLES, TOPICS, type Conversation, type Message } from './chat';
+import {
+  MESSAGE_STATUSES,
+  ROLES,
+  TOPICS,
+  type Conversation,
+  type Message,
+} from './chat';
+import { PRECISIONS } from './dates';
 import type { Stamp, WishItem } from './stamp';
 
-export type Check = (value: unknown) => boolean;
+export type Check = (value: unknown, row: unknown) => boolean;
 /** A check for each field. */
 export type Shape = Record<string, Check>;
 
@@ -14,10 +21,10 @@ export const oneOf =
     choices.includes(value);
 export const orNull =
   (check: Check): Check =>
-  value =>
-    value === null || check(value);
+  (value, row) =>
+    value === null || check(value, row);
 
-export const isCountryCode = (value: unknown) =>
+const isCountryCode = (value: unknown) =>
   isText(value) && findCountry(value) !== undefined;
 
 /** A day that the calendar has. Plain arithmetic, since it runs on every stamp read. */
@@ -29,11 +36,17 @@ export function isDate(value: unknown) {
   return new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
 }
 
+/** ISO 8601, with its zone. */
+export const isTime = (value: unknown) =>
+  isText(value) &&
+  /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/.test(value) &&
+  !Number.isNaN(Date.parse(value));
+
 export const STAMP = {
   id: isText,
   countryIso2: isCountryCode,
+  precision: oneOf(PRECISIONS),
   visitDate: isDate,
-  precision: oneOf(['day', 'month', 'year']),
   note: orNull(isText),
   createdAt: isText,
   updatedAt: isText,
@@ -46,7 +59,7 @@ export const CONVERSATION = {
   countryIso2: orNull(isCountryCode),
   title: isText,
   createdAt: isText,
-  updatedAt: isText,
+  updatedAt: isTime,
 };
 
 export const MESSAGE = {
@@ -54,7 +67,7 @@ export const MESSAGE = {
   conversationId: isText,
   role: oneOf(ROLES),
   text: isText,
-  status: oneOf(['sending', 'sent', 'failed']),
+  status: oneOf(MESSAGE_STATUSES),
   countryIso2: orNull(isCountryCode),
   topic: orNull(oneOf(TOPICS)),
   createdAt: isText,
@@ -63,7 +76,7 @@ export const MESSAGE = {
 export function findBadField(shape: Shape, row: unknown) {
   const fields = Object(row);
   for (const field in shape) {
-    if (!shape[field](fields[field])) {
+    if (!shape[field](fields[field], row)) {
       return field;
     }
   }

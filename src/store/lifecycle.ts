@@ -5,7 +5,6 @@ import { resetChats } from './chatState';
 import { commit, openDatabase, repository } from './database';
 import { loadJournal } from './journal';
 import { logFailure } from './logFailure';
-import { stopSelecting } from './selection';
 import { loadSettings, loadStartupLook } from './settings';
 
 /** A launch that takes longer shows a sign. web/page.css waits as long. */
@@ -28,7 +27,6 @@ export const useLifecycle = create<Lifecycle>(() => ({
 const enter = (phase: Lifecycle['phase']) => useLifecycle.setState({ phase });
 
 export function loadStores() {
-  stopSelecting();
   resetChats();
   return Promise.all([loadSettings(), loadJournal()]);
 }

@@ -61,19 +61,23 @@ export const androidChecks = {
     ]);
   },
 
-  'nothing is backed up or moved to another phone'() {
+  'nothing goes to a cloud backup, and the database moves in a direct transfer'() {
     assert.equal(application()['android:allowBackup'], 'false');
     const rules = application()['android:dataExtractionRules'];
     assert.ok(rules, 'The manifest names no data extraction rules.');
-    for (const route of ['cloud-backup', 'device-transfer']) {
-      const excluded = xmlElements(
+    const listed = (route: string) =>
+      xmlElements(
         `${ANDROID_RES}/${rules.slice(1)}.xml`,
-        `data-extraction-rules/${route}/exclude`,
+        `data-extraction-rules/${route}`,
       ).map(rule => `${rule.domain}:${rule.path}`);
-      for (const domain of ['root', 'file', 'database', 'sharedpref']) {
-        assert.ok(excluded.includes(`${domain}:.`), `${route} takes ${domain}`);
-      }
+    for (const domain of ['root', 'file', 'database', 'sharedpref']) {
+      assert.ok(
+        listed('cloud-backup/exclude').includes(`${domain}:.`),
+        `A cloud backup takes ${domain}`,
+      );
     }
+    assert.deepEqual(listed('device-transfer/include'), ['database:.']);
+    assert.deepEqual(listed('device-transfer/exclude'), []);
   },
 
   'a release has no debug key and no plain HTTP'() {

@@ -13,7 +13,7 @@ const NOT_FOR_A_PHONE = [
   /^(relay|web|scripts|bench|e2e|test-support|\.storybook)\//,
   /^src\/.*(\.(web|worker|stories|test)\.|__tests__|stand-?in|memory)/i,
   /node_modules\/(react-dom|react-native-web|@sqlite\.org|comlink)\//,
-  /node_modules\/(@?hono|openai|ioredis|rate-limiter-flexible|@?storybook)\//,
+  /node_modules\/(@?hono|markdown-it|ioredis|rate-limiter-flexible|@?storybook)\//,
 ];
 
 /** The source of every module in either bundle, by its path from the project's root. */

@@ -1,6 +1,7 @@
 import { CONNECTION_PRAGMAS, type SqlDriver } from '../driver';
 import { migrate } from '../migrations';
 import type { Repository } from '../repository';
+import { backupTables } from './backupTables';
 import { chatTables } from './chatTables';
 import { journalTables } from './journalTables';
 import { settingsTable } from './settingsTable';
@@ -20,6 +21,7 @@ export async function openSqliteRepository(
     ...journalTables(driver),
     ...chatTables(driver),
     ...settingsTable(driver),
+    ...backupTables(driver),
 
     eraseAll: () =>
       driver.transact([

@@ -39,9 +39,9 @@ export const profile = {
   eraseContinue: ['Continue', '繼續', '继续'],
   eraseAgainTitle: ['Are you sure?', '確定要清除嗎？', '确定要清除吗？'],
   eraseAgainDetail: [
-    "There is no backup. This can't be undone.",
-    '沒有任何備份，清除後無法復原。',
-    '没有任何备份，清除后无法恢复。',
+    'Only a backup that you have saved can bring it back.',
+    '清除後，只能用你自行儲存的備份還原。',
+    '清除后，只能通过你自己保存的备份恢复。',
   ],
   eraseConfirm: ['Erase everything', '全部清除', '全部清除'],
   erased: ['All data erased', '已清除所有資料', '所有数据已清除'],

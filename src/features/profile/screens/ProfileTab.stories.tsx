@@ -10,6 +10,11 @@ const meta = {
     recent: [],
     visits: [],
     settings: DEFAULT_SETTINGS,
+    busy: false,
+    scroller: { current: null },
+    onAllStamps: nothing,
+    onSaveBackup: nothing,
+    onRestoreBackup: nothing,
     onOpenCountry: nothing,
     onBrowse: nothing,
     onSettings: nothing,
@@ -27,3 +32,4 @@ export const Travelled: Story = {
     visits: [{ iso2: 'FR', stampCount: 2, firstDate: '2023-05-14' }],
   },
 };
+export const SavingABackup: Story = { args: { ...Travelled.args, busy: true } };

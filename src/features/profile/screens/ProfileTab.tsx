@@ -1,8 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { reportFailure, showToast } from '../../../components/common/toast';
-import { useJournalSoon } from '../../../hooks/useJournalSoon';
+import { useBackup } from '../../../hooks/useBackup';
+import { useShowCountries } from '../../../hooks/useShowCountries';
+import { useJournal } from '../../../store/journal';
 import { eraseAllData } from '../../../store/lifecycle';
 import { updateSettings, useSettings } from '../../../store/settings';
 import { EraseDialogs } from '../components/EraseDialogs';
@@ -11,10 +14,24 @@ import { ProfileTabView } from './ProfileTab.view';
 export function ProfileTab() {
   const navigation = useNavigation();
   const { i18n } = useTranslation();
-  const recent = useJournalSoon('recent');
-  const visits = useJournalSoon('visits');
+  const recent = useJournal(state => state.recent);
+  const visits = useJournal(state => state.visits);
   const settings = useSettings();
+  const backup = useBackup();
+  const showCountries = useShowCountries();
   const [erasing, setErasing] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
+
+  // The same functions each time, so that a dialog or a setting redraws neither list.
+  const openCountry = useCallback(
+    (iso2: string) => navigation.navigate('CountryDetail', { iso2 }),
+    [navigation],
+  );
+  const openAllStamps = useCallback(
+    (year?: string) => navigation.navigate('AllStamps', { year }),
+    [navigation],
+  );
 
   async function erase() {
     setErasing(false);
@@ -30,12 +47,18 @@ export function ProfileTab() {
         recent={recent}
         visits={visits}
         settings={settings}
-        onOpenCountry={iso2 => navigation.navigate('CountryDetail', { iso2 })}
-        onBrowse={() => navigation.navigate('Tabs', { screen: 'Countries' })}
+        busy={backup.busy}
+        scroller={scroller}
+        onOpenCountry={openCountry}
+        onAllStamps={openAllStamps}
+        onBrowse={() => showCountries()}
         onSettings={changes => reportFailure(updateSettings(changes))}
+        onSaveBackup={backup.save}
+        onRestoreBackup={backup.restore}
         onCredits={() => navigation.navigate('Credits')}
         onErase={() => setErasing(true)}
       />
+      {backup.dialog}
       {erasing && (
         <EraseDialogs onErase={erase} onCancel={() => setErasing(false)} />
       )}

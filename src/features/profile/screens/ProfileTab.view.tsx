@@ -1,20 +1,22 @@
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import { useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { FirstStampPrompt } from '../../../components/common/FirstStampPrompt';
-import { Flag } from '../../../components/common/Flag';
 import { Screen } from '../../../components/common/Screen';
 import { Button } from '../../../components/ui/Button';
 import { Chevron } from '../../../components/ui/Chevron';
+import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Text } from '../../../components/ui/Text';
-import { getCountry } from '../../../domain/catalogue';
-import { nameIn } from '../../../domain/language';
 import type { Settings } from '../../../domain/settings';
 import type { Stamp } from '../../../domain/stamp';
 import type { Visit } from '../../../domain/timeline';
-import { formatDate } from '../../../i18n/formatDate';
-import { useLanguage } from '../../../i18n/useLanguage';
+import { space } from '../../../theme/measures';
 import { LookSettings } from '../components/LookSettings';
+import { RecentStamps } from '../components/RecentStamps';
 import { Timeline } from '../components/Timeline';
 import { styles } from './ProfileTab.styles';
 
@@ -22,43 +24,91 @@ interface Props {
   recent: Stamp[];
   visits: Visit[];
   settings: Settings;
+  /** A backup is being saved or restored. */
+  busy: boolean;
+  scroller: RefObject<ScrollView | null>;
   onOpenCountry: (iso2: string) => void;
+  onAllStamps: (year?: string) => void;
   onBrowse: () => void;
   onSettings: (changes: Partial<Settings>) => void;
+  onSaveBackup: () => void;
+  onRestoreBackup: () => void;
   onCredits: () => void;
   onErase: () => void;
 }
 
 export function ProfileTabView(props: Props) {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const animated = !useReducedMotion();
+  const journeyHeight = useRef(0);
+  const showSettings = () =>
+    props.scroller.current?.scrollTo({
+      y: space.m + journeyHeight.current,
+      animated,
+    });
   return (
-    <Screen scrolls title={t('tab.Profile')}>
-      {props.recent.length === 0 ? (
-        <FirstStampPrompt
-          title={t('profile.empty')}
-          onBrowse={props.onBrowse}
+    <Screen
+      scrolls
+      scroller={props.scroller}
+      title={t('tab.Profile')}
+      actions={
+        <IconButton
+          label={t('profile.settings')}
+          icon={SettingsIcon}
+          onPress={showSettings}
         />
-      ) : (
-        <>
-          <SectionTitle title={t('profile.recent')} />
-          {props.recent.map(({ id, countryIso2, visitDate }) => (
-            <Row
-              key={id}
-              testID="recent-stamp"
-              leading={<Flag country={getCountry(countryIso2)} />}
-              title={nameIn(getCountry(countryIso2), language)}
-              detail={formatDate(t, visitDate)}
-              trailing={<Chevron />}
-              onPress={() => props.onOpenCountry(countryIso2)}
+      }
+    >
+      <View
+        style={styles.journey}
+        onLayout={event =>
+          (journeyHeight.current = event.nativeEvent.layout.height)
+        }
+      >
+        {props.recent.length === 0 ? (
+          <>
+            <FirstStampPrompt
+              title={t('profile.empty')}
+              onBrowse={props.onBrowse}
             />
-          ))}
-          <SectionTitle title={t('profile.timeline')} />
-          <Timeline visits={props.visits} />
-        </>
-      )}
+            <Button
+              kind="outline"
+              label={t('backup.restoreOffer')}
+              disabled={props.busy}
+              onPress={props.onRestoreBackup}
+            />
+          </>
+        ) : (
+          <>
+            <Row
+              title={t('journal.title')}
+              trailing={<Chevron />}
+              onPress={() => props.onAllStamps()}
+            />
+            <SectionTitle title={t('profile.recent')} />
+            <RecentStamps
+              stamps={props.recent}
+              onOpenCountry={props.onOpenCountry}
+            />
+            <SectionTitle title={t('profile.timeline')} />
+            <Timeline visits={props.visits} onOpenYear={props.onAllStamps} />
+          </>
+        )}
+      </View>
       <SectionTitle title={t('profile.settings')} />
       <LookSettings settings={props.settings} onChange={props.onSettings} />
+      <Row
+        title={t('backup.save')}
+        trailing={<Chevron />}
+        disabled={props.busy}
+        onPress={props.onSaveBackup}
+      />
+      <Row
+        title={t('backup.restore')}
+        trailing={<Chevron />}
+        disabled={props.busy}
+        onPress={props.onRestoreBackup}
+      />
       <Row
         title={t('credits.title')}
         trailing={<Chevron />}
@@ -67,6 +117,7 @@ export function ProfileTabView(props: Props) {
       <Button
         kind="dangerOutline"
         label={t('profile.erase')}
+        disabled={props.busy}
         onPress={props.onErase}
       />
       <Text variant="caption" color="textSecondary" style={styles.footnote}>

@@ -1,0 +1,2 @@
+export { CrashRescue } from './screens/CrashRescue';
+export { StorageRescue } from './screens/StorageRescue';
