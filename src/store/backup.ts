@@ -18,6 +18,7 @@ import { commit, repository } from './database';
 import { loadJournal } from './journal';
 import { startApp, useLifecycle } from './lifecycle';
 import { logFailure } from './logFailure';
+import { keepLastView } from './mapView';
 import { loadSettings } from './settings';
 import { today } from './today';
 
@@ -82,7 +83,7 @@ export const saveUnopenedFile = () =>
 
 /** Deletes a database that does not open, and starts with none or with the backup. */
 export async function startAfresh(backup?: Contents) {
-  if (!(await commit(deleteDatabaseFile))) {
+  if (!(await commit(deleteDatabaseFile, () => keepLastView(null)))) {
     return false;
   }
   await startApp();

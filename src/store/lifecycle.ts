@@ -5,6 +5,7 @@ import { resetChats } from './chatState';
 import { commit, openDatabase, repository } from './database';
 import { loadJournal } from './journal';
 import { logFailure } from './logFailure';
+import { keepLastView, loadLastView } from './mapView';
 import { loadSettings, loadStartupLook } from './settings';
 
 /** A launch that takes longer shows a sign. web/page.css waits as long. */
@@ -32,9 +33,8 @@ export function loadStores() {
 }
 
 async function openAndLoad(look: Promise<void>) {
-  await openDatabase();
   // The stored settings must come after their copy.
-  await look;
+  await Promise.all([openDatabase(), look, loadLastView()]);
   try {
     await loadStores();
   } catch (error) {
@@ -67,7 +67,7 @@ export async function startApp() {
 
 export async function eraseAllData() {
   const erased = await commit(repository.eraseAll, async () => {
-    await loadStores();
+    await Promise.all([loadStores(), keepLastView(null)]);
     useLifecycle.setState(old => ({ erasures: old.erasures + 1 }));
   });
   return erased && commit(repository.dropOldCopies);
