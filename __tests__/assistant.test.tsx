@@ -10,11 +10,11 @@ import {
   press,
   restartApp,
   stampCountry,
-  swipeAway,
   textsOfAll,
   type,
   wait,
 } from '../test-support/app';
+import { swipeAway } from '../test-support/swipe';
 import { disk } from '../test-support/nativeSqlite';
 
 const FAILED = "The assistant couldn't answer — try again";

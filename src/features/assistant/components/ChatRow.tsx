@@ -1,8 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SwipeToDelete } from '../../../components/common/SwipeToDelete';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { findCountry } from '../../../domain/catalogue';
@@ -25,32 +24,24 @@ export const ChatRow = memo(({ conversation, onOpen, onDelete }: Props) => {
   const { title, countryIso2, updatedAt } = conversation;
   const country = findCountry(countryIso2);
   const date = formatDate(t, localDateOf(new Date(updatedAt)));
-  const askToDelete = useCallback(
-    () => onDelete(conversation),
-    [onDelete, conversation],
-  );
   return (
-    <SwipeToDelete id={title} onDelete={askToDelete}>
-      {swiping => (
-        <View style={styles.frame}>
-          <Row
-            testID="chat"
-            title={title}
-            detail={country ? `${nameIn(country, language)} · ${date}` : date}
-            onPress={() => swiping || onOpen(conversation)}
-            style={styles.row}
-          />
-          {/* Over the row, not in it: a screen reader cannot reach a button inside another. */}
-          <IconButton
-            label={t('assistant.deleteChat', { title })}
-            icon={Trash2}
-            color="textSecondary"
-            onPress={askToDelete}
-            style={styles.trash}
-          />
-        </View>
-      )}
-    </SwipeToDelete>
+    <View style={styles.frame}>
+      <Row
+        testID="chat"
+        title={title}
+        detail={country ? `${nameIn(country, language)} · ${date}` : date}
+        onPress={() => onOpen(conversation)}
+        style={styles.row}
+      />
+      {/* Over the row, not in it: a screen reader cannot reach a button inside another. */}
+      <IconButton
+        label={t('assistant.deleteChat', { title })}
+        icon={Trash2}
+        color="textSecondary"
+        onPress={() => onDelete(conversation)}
+        style={styles.trash}
+      />
+    </View>
   );
 });
 

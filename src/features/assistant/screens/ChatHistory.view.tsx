@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
-import { CardList } from '../../../components/common/CardList';
 import { Screen } from '../../../components/common/Screen';
+import { SwipeList } from '../../../components/common/SwipeList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import type { Conversation } from '../../../domain/chat';
 import { ChatRow } from '../components/ChatRow';
@@ -22,10 +22,10 @@ export function ChatHistoryView({
   const { t } = useTranslation();
   return (
     <Screen title={t('assistant.history')} onBack={onBack}>
-      <CardList
+      <SwipeList
         data={conversations}
-        keyExtractor={conversation => conversation.id}
-        renderItem={({ item }) => (
+        onDelete={onDelete}
+        renderRow={item => (
           <ChatRow conversation={item} onOpen={onOpen} onDelete={onDelete} />
         )}
         ListEmptyComponent={
