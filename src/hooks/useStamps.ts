@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Stamp, StampFilter } from '../domain/stamp';
 import { repository } from '../store/database';
 import { useJournal } from '../store/journal';
+import { keepUnchanged } from '../store/keepUnchanged';
 import { useLoad } from './useLoad';
 
 const PAGE = 100;
@@ -23,8 +24,11 @@ export function useStamps({ id, iso2, year }: StampFilter) {
     useCallback(async () => {
       const { filter, read } = list;
       const page = { offset: read.length, limit: wanted - read.length };
-      list.read = [...read, ...(await repository.readStamps(filter, page))];
-      setStamps(list.read);
+      const all = [...read, ...(await repository.readStamps(filter, page))];
+      list.read = all;
+      setStamps(old =>
+        old && page.offset === 0 ? keepUnchanged(old, all) : all,
+      );
     }, [list, wanted]),
   );
   const loadMore = useCallback(

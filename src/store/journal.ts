@@ -12,6 +12,7 @@ import {
 import { deriveStatuses, statusOf, type Statuses } from '../domain/status';
 import { tidy } from '../domain/text';
 import { commit, repository } from './database';
+import { keepUnchanged } from './keepUnchanged';
 import { stopSelecting } from './selection';
 import { today } from './today';
 
@@ -62,9 +63,10 @@ const withWishesOf = (codes: readonly string[], read: WishItem[]) => [
 
 async function reloadCountries(codes: readonly string[]) {
   const read = await repository.readOverview(codes);
-  const { visits, statuses, justEarned } = useJournal.getState();
+  const { visits, recent, statuses, justEarned } = useJournal.getState();
   show({
-    ...read,
+    lastAdded: read.lastAdded,
+    recent: keepUnchanged(recent, read.recent),
     visits: [
       ...visits.filter(visit => !codes.includes(visit.iso2)),
       ...read.visits,
@@ -106,7 +108,9 @@ export async function saveStamps(
   if (!saved) {
     return 'failed';
   }
-  return codes.some(iso2 => statuses.get(iso2) === 'wish') ? 'moved' : 'stamped';
+  return codes.some(iso2 => statuses.get(iso2) === 'wish')
+    ? 'moved'
+    : 'stamped';
 }
 
 export function deleteStamp({ id, countryIso2 }: Stamp) {

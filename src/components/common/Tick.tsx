@@ -2,15 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { radius } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
-import { usePalette } from '../../theme/ThemeProvider';
+import { Icon } from '../ui/Icon';
 
 /** The box of a row that is itself the checkbox. */
 export function Tick({ checked }: { checked: boolean }) {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <View style={[styles.box, checked && styles.checked]}>
-      {checked && <Check size={16} strokeWidth={3} color={palette.onPrimary} />}
+      {checked && <Icon shape={Check} size={18} color="onPrimary" />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { DeleteStampDialog } from '../../../components/common/DeleteStampDialog';
 import { reportFailure } from '../../../components/common/toast';
 import { getCountry } from '../../../domain/catalogue';
@@ -24,6 +24,19 @@ export function CountryDetail({
       navigation.navigate('StampSheet', { iso2, stampId: stamp.id }),
     [navigation, iso2],
   );
+  const actions = useMemo(
+    () => ({
+      onStamp: () => navigation.navigate('StampSheet', { iso2 }),
+      onWish: (wished: boolean) => reportFailure(setWish(iso2, wished)),
+      onAsk() {
+        startNewChat(iso2);
+        navigation.popTo('Tabs', { screen: 'Assistant' });
+      },
+      onShowOnMap: () =>
+        navigation.popTo('Tabs', { screen: 'Map', params: { show: iso2 } }),
+    }),
+    [navigation, iso2],
+  );
 
   return (
     <>
@@ -35,15 +48,7 @@ export function CountryDetail({
         onEndReached={loadMore}
         onRetryLoad={retryLoad}
         onBack={navigation.goBack}
-        onStamp={() => navigation.navigate('StampSheet', { iso2 })}
-        onWish={wished => reportFailure(setWish(iso2, wished))}
-        onAsk={() => {
-          startNewChat(iso2);
-          navigation.popTo('Tabs', { screen: 'Assistant' });
-        }}
-        onShowOnMap={() =>
-          navigation.popTo('Tabs', { screen: 'Map', params: { show: iso2 } })
-        }
+        actions={actions}
         onEdit={edit}
         onDelete={setToDelete}
       />

@@ -1,15 +1,9 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import StampIcon from 'lucide-react-native/icons/stamp';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { CountryCard } from '../../../components/common/CountryCard';
+import { StyleSheet, View } from 'react-native';
 import { LoadFailed } from '../../../components/common/LoadFailed';
 import { Screen } from '../../../components/common/Screen';
 import { SwipeList } from '../../../components/common/SwipeList';
-import { WishButton } from '../../../components/common/WishButton';
-import { Button } from '../../../components/ui/Button';
-import { ButtonPair } from '../../../components/ui/ButtonPair';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import type { Country } from '../../../domain/catalogue';
@@ -17,8 +11,12 @@ import { nameIn } from '../../../domain/language';
 import type { Stamp } from '../../../domain/stamp';
 import type { CountryStatus } from '../../../domain/status';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { space } from '../../../theme/measures';
+import {
+  CountrySummary,
+  type CountryActions,
+} from '../components/CountrySummary';
 import { StampRow } from '../components/StampRow';
-import { styles } from './CountryDetail.styles';
 
 interface Props {
   country: Country;
@@ -29,10 +27,7 @@ interface Props {
   onEndReached: () => void;
   onRetryLoad?: () => void;
   onBack: () => void;
-  onStamp: () => void;
-  onWish: (wished: boolean) => void;
-  onAsk: () => void;
-  onShowOnMap: () => void;
+  actions: CountryActions;
   onEdit: (stamp: Stamp) => void;
   onDelete: (stamp: Stamp) => void;
 }
@@ -42,27 +37,11 @@ export function CountryDetailView(props: Props) {
   const { t } = useTranslation();
   const header = (
     <View style={styles.header}>
-      <CountryCard country={country} status={status} />
-      <Button
-        icon={StampIcon}
-        label={t('stamps.add')}
-        onPress={props.onStamp}
+      <CountrySummary
+        country={country}
+        status={status}
+        actions={props.actions}
       />
-      <WishButton status={status} onWish={props.onWish} />
-      <ButtonPair>
-        <Button
-          kind="outline"
-          icon={Sparkles}
-          label={t('countries.askAssistant')}
-          onPress={props.onAsk}
-        />
-        <Button
-          kind="outline"
-          icon={MapPin}
-          label={t('countries.showOnMap')}
-          onPress={props.onShowOnMap}
-        />
-      </ButtonPair>
       <SectionTitle title={t('stamps.title')} count={props.stampCount} />
       {props.onRetryLoad && <LoadFailed onRetry={props.onRetryLoad} />}
       {status !== 'visited' && (
@@ -94,3 +73,7 @@ export function CountryDetailView(props: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.row, paddingBottom: space.row },
+});

@@ -12,6 +12,40 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { size, space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
 
+interface YearProps {
+  year: string;
+  count: number;
+  names: string;
+  onOpen?: (year: string) => void;
+}
+
+// Given only texts and numbers, so that a save redraws only its own year.
+const Year = memo(({ year, count, names, onOpen }: YearProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      testID="timeline-year"
+      accessibilityHint={t('journal.openYear')}
+      onPress={() => onOpen?.(year)}
+      style={styles.year}
+    >
+      <View style={styles.texts}>
+        <View style={styles.heading}>
+          <Text variant="rowTitle" color="primary">
+            {year}
+          </Text>
+          <Text variant="label">{t('profile.newCountries', { count })}</Text>
+        </View>
+        <Text variant="detail" color="textSecondary">
+          {names}
+        </Text>
+      </View>
+      <Chevron />
+    </Touchable>
+  );
+});
+
 interface Props {
   visits: Visit[];
   onOpenYear?: (year: string) => void;
@@ -21,33 +55,19 @@ export const Timeline = memo(({ visits, onOpenYear }: Props) => {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const separator = t('common.listSeparator');
   return (
     <Card style={styles.card}>
       {buildTimeline(visits).map(({ year, countries }) => (
-        <Touchable
+        <Year
           key={year}
-          testID="timeline-year"
-          accessibilityHint={t('journal.openYear')}
-          onPress={() => onOpenYear?.(year)}
-          style={styles.year}
-        >
-          <View style={styles.texts}>
-            <View style={styles.heading}>
-              <Text variant="rowTitle" color="primary">
-                {year}
-              </Text>
-              <Text variant="label">
-                {t('profile.newCountries', { count: countries.length })}
-              </Text>
-            </View>
-            <Text variant="detail" color="textSecondary">
-              {countries
-                .map(iso2 => nameIn(getCountry(iso2), language))
-                .join(t('common.listSeparator'))}
-            </Text>
-          </View>
-          <Chevron />
-        </Touchable>
+          year={year}
+          count={countries.length}
+          names={countries
+            .map(iso2 => nameIn(getCountry(iso2), language))
+            .join(separator)}
+          onOpen={onOpenYear}
+        />
       ))}
     </Card>
   );

@@ -14,7 +14,7 @@ const meta = {
     statuses: NO_STATUSES,
     stampCount: 0,
     onShowCountries: nothing,
-    onShowStamps: nothing,
+    onOpenCount: nothing,
   },
 } satisfies Meta<typeof StatsTabView>;
 export default meta;

@@ -1,4 +1,4 @@
-import { radius, size, space } from '../../../theme/measures';
+import { radius, space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
 
 export const useStyles = themedStyles(palette => ({
@@ -11,14 +11,6 @@ export const useStyles = themedStyles(palette => ({
     rowGap: space.m,
   },
   counts: { flexGrow: 1, maxWidth: '100%' },
-  target: { minHeight: size.target },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.s,
-  },
-  name: { flexGrow: 1, flexShrink: 1 },
   map: {
     overflow: 'hidden',
     borderWidth: 1,
@@ -27,5 +19,4 @@ export const useStyles = themedStyles(palette => ({
     backgroundColor: palette.mapSea,
   },
   continents: { paddingVertical: space.s },
-  continent: { justifyContent: 'center', gap: 6, paddingVertical: space.xs },
 }));

@@ -1,8 +1,9 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useShowCountries } from '../../../hooks/useShowCountries';
 import { useJournal } from '../../../store/journal';
+import type { Counted } from '../components/StatLines';
 import { StatsTabView } from './StatsTab.view';
 
 export function StatsTab() {
@@ -13,13 +14,21 @@ export function StatsTab() {
   );
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
+  const showCountries = useShowCountries();
+  const openCount = useCallback(
+    (counted: Counted) =>
+      counted === 'stamps'
+        ? navigation.navigate('AllStamps')
+        : showCountries({ status: counted }),
+    [navigation, showCountries],
+  );
   return (
     <StatsTabView
       statuses={statuses}
       stampCount={stampCount}
       scroller={scroller}
-      onShowCountries={useShowCountries()}
-      onShowStamps={() => navigation.navigate('AllStamps')}
+      onShowCountries={showCountries}
+      onOpenCount={openCount}
     />
   );
 }
