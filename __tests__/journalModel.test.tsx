@@ -14,6 +14,7 @@ import {
   textOf,
   textsOfAll,
   type,
+  wait,
 } from '../test-support/app';
 import { fillOnMap } from '../test-support/map';
 import { disk } from '../test-support/nativeSqlite';
@@ -39,7 +40,7 @@ async function saveWithDate(date) {
 }
 
 async function leaveDetail() {
-  for (const name of ['Close', 'Discard', 'Back']) {
+  for (const name of ['Close', 'Discard', 'Back', 'Cancel']) {
     const control = screen.queryByRole('button', { name });
     if (control) {
       await press(control);
@@ -65,6 +66,17 @@ const STEPS = {
       stamps: model.stamps.map(s => (s === newest ? { ...s, date } : s)),
     };
   },
+  async move({ stamps, wishes }, { other }, newest) {
+    await press(allInOrder('stamp')[0]);
+    await press('Move to another country');
+    await type('Search countries', other);
+    await press(screen.getByTestId(`country-${other}`));
+    await press('Save');
+    return {
+      stamps: stamps.map(s => (s === newest ? { ...s, iso2: other } : s)),
+      wishes: wishes.filter(code => code !== other),
+    };
+  },
   async delete(model, _step, newest) {
     await press(allInOrder('stamp')[0]);
     await press('Delete stamp');
@@ -81,6 +93,23 @@ const STEPS = {
   },
 };
 
+async function stampTrip({ stamps, wishes }, { iso2, other, date }) {
+  const codes = [...new Set([iso2, other])];
+  await openTab('Countries');
+  await press('Select countries to stamp');
+  for (const code of codes) {
+    await type('Search countries', code);
+    await press(screen.getByTestId(`country-${code}`));
+  }
+  await press('Continue');
+  await saveWithDate(date);
+  await leaveDetail();
+  return {
+    stamps: [...stamps, ...codes.map(code => ({ iso2: code, date }))],
+    wishes: wishes.filter(code => !codes.includes(code)),
+  };
+}
+
 async function perform(model, step) {
   if (step.kind === 'restart') {
     await restartApp();
@@ -93,11 +122,15 @@ async function perform(model, step) {
     for (const name of ['Erase all data', 'Continue', 'Erase everything']) {
       await press(name);
     }
+  } else if (step.kind === 'trip') {
+    next = await stampTrip(model, step);
   } else {
     const [newest] = newestFirst(
       model.stamps.filter(s => s.iso2 === step.iso2),
     );
-    const possible = newest ? ['stamp', 'edit', 'delete'] : ['stamp', 'wish'];
+    const possible = newest
+      ? ['stamp', 'edit', 'move', 'delete']
+      : ['stamp', 'wish'];
     await openCountry(step.iso2);
     next = await STEPS[possible.includes(step.kind) ? step.kind : 'stamp'](
       model,
@@ -117,6 +150,8 @@ async function expectAgreement({ stamps, wishes }) {
     (wishes.includes(iso2) ? 'Wish' : 'Unexplored');
 
   await openTab('Map');
+  await press('World');
+  await wait(1000);
   expect(CODES.map(fillOnMap)).toEqual(CODES.map(iso2 => FILL[status(iso2)]));
 
   await openTab('Countries');
@@ -158,6 +193,10 @@ const anyStep = fc.record({
   kind: fc.constantFrom(
     'stamp',
     'stamp',
+    'trip',
+    'trip',
+    'move',
+    'move',
     'edit',
     'edit',
     'delete',
@@ -169,6 +208,7 @@ const anyStep = fc.record({
     'restart',
   ),
   iso2: fc.constantFrom(...CODES),
+  other: fc.constantFrom(...CODES),
   date: fc.constantFrom(...Object.keys(DATES)),
   fails: fc.constantFrom(false, false, false, true),
 });

@@ -15,52 +15,69 @@ import {
   INTERRAIL,
   typeInto,
 } from './support/history';
+import { tapCountry } from './support/map';
 
-/** From launch, through the list and its search. */
-async function tapsToEnter(page, history) {
+/** Each starts a selection, and gives the way to add a country to it. */
+const WAYS = {
+  async map(page) {
+    await button(page, 'World').tap();
+    await button(page, 'Stamp countries').tap();
+    return iso2 => tapCountry(page, iso2);
+  },
+  async list(page) {
+    await openTab(page, 'Countries');
+    await button(page, 'Select countries to stamp').tap();
+    return async iso2 => {
+      const search = page.getByLabel('Search countries');
+      await typeInto(search, getCountry(iso2).names.en);
+      await page.getByTestId(`country-${iso2}`).tap();
+    };
+  },
+};
+
+/** Counted from launch. */
+async function tapsToEnter(page, way, history) {
   const taps = await countTaps(page);
   await page.goto('/');
-  await openTab(page, 'Countries');
-  await button(page, 'Select countries to stamp').tap();
-  await enterTrips(page, history, async iso2 => {
-    const search = page.getByLabel('Search countries');
-    await typeInto(search, getCountry(iso2).names.en);
-    await page.getByTestId(`country-${iso2}`).tap();
-  });
+  await enterTrips(page, history, await WAYS[way](page));
   const count = await taps();
   test.info().annotations.push({ type: 'taps', description: `${count}` });
   return count;
 }
 
-test('an eight-country trip takes at most 13 taps', async ({ page }) => {
-  expect(await tapsToEnter(page, [INTERRAIL])).toBeLessThanOrEqual(13);
-  await expect(page.getByRole('alert')).toHaveText('Stamped!');
-  await expect(shown(page, '8 of 199 countries · 4.0%')).toBeVisible();
-  await openTab(page, 'Profile');
-  await expect(page.getByTestId('recent-stamp')).toHaveText(
-    Array(8).fill(/2 Aug 2019/),
-  );
-});
+for (const way of Object.keys(WAYS)) {
+  test(`by the ${way}, an eight-country trip takes at most 13 taps`, async ({
+    page,
+  }) => {
+    expect(await tapsToEnter(page, way, [INTERRAIL])).toBeLessThanOrEqual(13);
+    await expect(page.getByRole('alert')).toHaveText('Stamped!');
+    await expect(shown(page, '8 of 199 countries · 4.0%')).toBeVisible();
+    await openTab(page, 'Profile');
+    await expect(page.getByTestId('recent-stamp')).toHaveText(
+      Array(8).fill(/2 Aug 2019/),
+    );
+  });
 
-test('42 countries, with 46 stamps on 24 dates, take at most 130 taps', async ({
-  page,
-}) => {
-  test.slow();
-  expect(HISTORY).toHaveLength(24);
-  expect(await tapsToEnter(page, HISTORY)).toBeLessThanOrEqual(130);
-  await expectStats(page, '21.1%', 42, 0);
-  await expect(page.getByTestId('count-stamps')).toHaveText('46');
+  test(`by the ${way}, 42 countries with 46 stamps on 24 dates take at most 130 taps`, async ({
+    page,
+  }) => {
+    test.slow();
+    expect(HISTORY).toHaveLength(24);
+    expect(await tapsToEnter(page, way, HISTORY)).toBeLessThanOrEqual(130);
+    await expectStats(page, '21.1%', 42, 0);
+    await expect(page.getByTestId('count-stamps')).toHaveText('46');
 
-  await page.getByTestId('count-stamps').tap();
-  for (const [year, stamps] of [
-    ['2023', [/Spain14 May 2023/, /Italy14 May 2023/]],
-    ['2013', [/IndiaNov 2013/]],
-    ['1998', [/France1998/]],
-  ]) {
-    await button(page, year).tap();
-    await expect(page.getByTestId('journal-stamp')).toHaveText(stamps);
-  }
-});
+    await page.getByTestId('count-stamps').tap();
+    for (const [year, stamps] of [
+      ['2023', [/Spain14 May 2023/, /Italy14 May 2023/]],
+      ['2013', [/IndiaNov 2013/]],
+      ['1998', [/France1998/]],
+    ]) {
+      await button(page, year).tap();
+      await expect(page.getByTestId('journal-stamp')).toHaveText(stamps);
+    }
+  });
+}
 
 test("a stamp is moved, and the browser's history holds no trace of the chooser", async ({
   page,
@@ -87,7 +104,7 @@ test("a stamp is moved, and the browser's history holds no trace of the chooser"
 test("the browser's Forward does not reopen a trip that was saved", async ({
   page,
 }) => {
-  await tapsToEnter(page, [['2004', ['JP']]]);
+  await tapsToEnter(page, 'list', [['2004', ['JP']]]);
   await expect(page).toHaveURL('/countries');
   await page.goForward();
   await expect(page).toHaveURL('/countries');
