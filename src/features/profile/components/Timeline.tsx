@@ -16,7 +16,7 @@ interface YearProps {
   year: string;
   count: number;
   names: string;
-  onOpen?: (year: string) => void;
+  onOpen: (year: string) => void;
 }
 
 // Given only texts and numbers, so that a save redraws only its own year.
@@ -27,7 +27,7 @@ const Year = memo(({ year, count, names, onOpen }: YearProps) => {
     <Touchable
       testID="timeline-year"
       accessibilityHint={t('journal.openYear')}
-      onPress={() => onOpen?.(year)}
+      onPress={() => onOpen(year)}
       style={styles.year}
     >
       <View style={styles.texts}>
@@ -48,7 +48,7 @@ const Year = memo(({ year, count, names, onOpen }: YearProps) => {
 
 interface Props {
   visits: Visit[];
-  onOpenYear?: (year: string) => void;
+  onOpenYear: (year: string) => void;
 }
 
 export const Timeline = memo(({ visits, onOpenYear }: Props) => {
