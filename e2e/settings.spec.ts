@@ -114,3 +114,17 @@ test('check 12: erasing asks twice, and leaves the first run and no trace', asyn
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
   expect((await storedFile(page)).toString()).not.toMatch(/Lyon|Kyoto|Peru/);
 });
+
+test("Settings are one tap from the top of Profile, and its tab's button leads back", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openWith(page, TRAVELLER, '/profile');
+  await button(page, 'Settings').tap();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(button(page, '简体中文')).toBeInViewport({ ratio: 1 });
+  await openTab(page, 'Profile');
+  await expect(button(page, 'All stamps')).toBeInViewport({ ratio: 1 });
+});

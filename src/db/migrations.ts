@@ -49,7 +49,10 @@ export const MIGRATIONS: string[][] = [
     )`,
     'INSERT INTO settings DEFAULT VALUES',
   ],
-  ["ALTER TABLE stamps ADD COLUMN precision TEXT NOT NULL DEFAULT 'day'"],
+  [
+    "ALTER TABLE stamps ADD COLUMN precision TEXT NOT NULL DEFAULT 'day'",
+    'DROP INDEX stampsByUpdate',
+  ],
   [
     'ALTER TABLE messages ADD COLUMN countryIso2 TEXT',
     'ALTER TABLE messages ADD COLUMN topic TEXT',
