@@ -1,5 +1,4 @@
 // Stamps and wishes. The state is only ever what was read back from the database.
-import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Overview } from '../db/sqlite/journalTables';
 import { firstDayOf } from '../domain/dates';
@@ -11,6 +10,7 @@ import {
 } from '../domain/stamp';
 import { deriveStatuses, statusOf, type Statuses } from '../domain/status';
 import { tidy } from '../domain/text';
+import { createInSight } from './createInSight';
 import { commit, repository } from './database';
 import { keepUnchanged } from './keepUnchanged';
 import { stopSelecting } from './selection';
@@ -23,7 +23,7 @@ interface Journal extends Overview {
   justEarned: string | null;
 }
 
-export const useJournal = create<Journal>(() => ({
+export const useJournal = createInSight<Journal>(() => ({
   visits: [],
   wishes: [],
   recent: [],

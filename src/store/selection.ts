@@ -1,6 +1,6 @@
 // The countries picked to be stamped together, on the map or in the list.
-import { create } from 'zustand';
 import type { Precision } from '../domain/dates';
+import { createInSight } from './createInSight';
 
 interface Selection {
   /** In the order of picking, and null outside the mode. */
@@ -9,7 +9,7 @@ interface Selection {
   lastPrecision: Precision | null;
 }
 
-export const useSelection = create<Selection>(() => ({
+export const useSelection = createInSight<Selection>(() => ({
   codes: null,
   lastPrecision: null,
 }));

@@ -11,8 +11,8 @@ import { deleteAndReport } from '../../../hooks/deleteAndReport';
 import { useStamps } from '../../../hooks/useStamps';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { ScreenProps } from '../../../types/routes';
-import { DiscardDialog } from '../components/DiscardDialog';
-import { useSheetExit } from '../hooks/useSheetExit';
+import { LeaveGuard } from '../components/LeaveGuard';
+import { useClosingWrite } from '../hooks/useClosingWrite';
 import { useStampForm } from '../hooks/useStampForm';
 import { saveAndReport } from '../utils/saveAndReport';
 import { StampSheetView } from './StampSheet.view';
@@ -42,7 +42,11 @@ function StoredStampSheet(props: Props) {
   );
 }
 
-function OneStampSheet({ route, navigation, stamp }: Props & { stamp?: Stamp }) {
+function OneStampSheet({
+  route,
+  navigation,
+  stamp,
+}: Props & { stamp?: Stamp }) {
   const { t } = useTranslation();
   const language = useLanguage();
   // As it was when the sheet opened: its own write must not change it while it closes.
@@ -52,7 +56,7 @@ function OneStampSheet({ route, navigation, stamp }: Props & { stamp?: Stamp }) 
   const countryIso2 = route.params.moveTo ?? from;
   const moving = countryIso2 !== from;
   const { hasEdits, ...form } = useStampForm(stored);
-  const { busy, closeAfter, discarding } = useSheetExit(hasEdits || moving);
+  const { phase, closeAfter } = useClosingWrite();
   const [deleting, setDeleting] = useState(false);
 
   const save = () =>
@@ -68,7 +72,7 @@ function OneStampSheet({ route, navigation, stamp }: Props & { stamp?: Stamp }) 
       <StampSheetView
         {...form}
         codes={[countryIso2]}
-        busy={busy}
+        busy={phase !== 'idle'}
         editing={
           stored && {
             from,
@@ -80,7 +84,7 @@ function OneStampSheet({ route, navigation, stamp }: Props & { stamp?: Stamp }) 
         onSave={() => closeAfter(save)}
         onClose={navigation.goBack}
       />
-      {discarding && <DiscardDialog {...discarding} />}
+      <LeaveGuard hasEdits={hasEdits || moving} phase={phase} />
       {stored && deleting && (
         <DeleteStampDialog
           stamp={stored}

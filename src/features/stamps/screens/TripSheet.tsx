@@ -6,8 +6,8 @@ import {
   useSelection,
 } from '../../../store/selection';
 import type { ScreenProps } from '../../../types/routes';
-import { DiscardDialog } from '../components/DiscardDialog';
-import { useSheetExit } from '../hooks/useSheetExit';
+import { LeaveGuard } from '../components/LeaveGuard';
+import { useClosingWrite } from '../hooks/useClosingWrite';
 import { useStampForm } from '../hooks/useStampForm';
 import { saveAndReport } from '../utils/saveAndReport';
 import { StampSheetView } from './StampSheet.view';
@@ -28,7 +28,7 @@ export function TripSheet({ navigation }: ScreenProps<'TripSheet'>) {
     undefined,
     lastPrecision ?? undefined,
   );
-  const { busy, closeAfter, discarding } = useSheetExit(hasEdits);
+  const { phase, closeAfter } = useClosingWrite();
 
   // A browser's Forward can come here after the selection has ended.
   const empty = targets.length === 0;
@@ -54,14 +54,14 @@ export function TripSheet({ navigation }: ScreenProps<'TripSheet'>) {
         codes={targets.map(target => target.countryIso2)}
         // Someone entering one trip after another has a date to give for each.
         focusDate={lastPrecision !== null}
-        busy={busy}
+        busy={phase !== 'idle'}
         onSave={() => saveThen(stopSelecting)}
         onSaveAndNext={() =>
           saveThen(() => selectNextTrip(form.fields.precision))
         }
         onClose={navigation.goBack}
       />
-      {discarding && <DiscardDialog {...discarding} />}
+      <LeaveGuard hasEdits={hasEdits} phase={phase} />
     </>
   );
 }
