@@ -31,7 +31,7 @@ export function findLayoutFaults() {
 
   for (const control of [
     ...document.querySelectorAll(
-      '[role="button"], [role="tab"], [role="switch"], input, textarea',
+      '[role="button"], [role="tab"], [role="switch"], [role="checkbox"], input, textarea',
     ),
   ].filter(inUse)) {
     if (Math.min(control.offsetWidth, control.offsetHeight) < 48) {
