@@ -50,6 +50,17 @@ export async function fingersOn(page: Page) {
         await send('touchMove', held);
       }
     },
+    /** Moves by the clock, as a finger does, however few frames the page manages. */
+    async sweep(to: Spot[], milliseconds: number) {
+      const [from, start] = [held, Date.now()];
+      for (let share = 0; share < 1;) {
+        share = Math.min(1, (Date.now() - start) / milliseconds);
+        await fingers.move(
+          from.map((spot, index) => between(spot, to[index], share)),
+          1,
+        );
+      }
+    },
     async liftLast() {
       await send('touchEnd', held.slice(-1), held.length - 1);
       held = held.slice(0, -1);

@@ -43,8 +43,8 @@ export const MAX_ZOOM = 128;
 
 /** Any closer, and a small country is shown with nothing around it to say where it is. */
 const CLOSEST_FRAME = 48;
-/** Points. */
-const COUNTRY_MARGIN = 16;
+/** Of the clear part's height. */
+const COUNTRY_MARGIN = 0.04;
 
 function between(
   west: number,
@@ -146,7 +146,7 @@ export function cameraFor(subject: Subject, stage: Stage): Camera {
   return fit(
     getLand(subject.country).frame,
     stage,
-    grow(stage.clear, -COUNTRY_MARGIN),
+    grow(stage.clear, -COUNTRY_MARGIN * (stage.clear[3] - stage.clear[1])),
     {
       min,
       max: Math.min(max, CLOSEST_FRAME),
