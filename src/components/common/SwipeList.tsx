@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
@@ -17,6 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { motion, radius, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
 import { Icon } from '../ui/Icon';
+import { Trash } from '../ui/Trash';
 
 const START_DISTANCE = 12;
 const DELETE_DISTANCE = 64;
@@ -37,7 +37,7 @@ function Sliding(props: {
   return (
     <>
       <View style={styles.behind}>
-        <Icon shape={Trash2} color="onDanger" />
+        <Icon shape={Trash} color="onDanger" />
       </View>
       <Animated.View style={slide}>{children}</Animated.View>
     </>

@@ -1,10 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
+import { memo, type ComponentType } from 'react';
 import type { ColorName } from '../../theme/palette';
 import { usePalette } from '../../theme/ThemeProvider';
 
+export interface ShapeProps {
+  size: number;
+  color: string;
+  strokeWidth: number;
+}
+
 interface Props {
-  shape: LucideIcon;
+  shape: ComponentType<ShapeProps>;
   color: ColorName;
   size?: number;
 }

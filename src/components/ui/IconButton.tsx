@@ -1,13 +1,13 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { size } from '../../theme/measures';
 import type { ColorName } from '../../theme/palette';
-import { Icon } from './Icon';
+import { Icon, type ShapeProps } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
-  icon: LucideIcon;
+  icon: ComponentType<ShapeProps>;
   color?: ColorName;
 }
 

@@ -25,24 +25,29 @@ export function Row({
   ...rest
 }: Props) {
   const styles = useStyles();
+  const texts = detail ? (
+    <View style={styles.texts}>
+      <Text variant="rowTitle">{title}</Text>
+      <Text variant="detail" color="textSecondary" numberOfLines={DETAIL_LINES}>
+        {detail}
+      </Text>
+    </View>
+  ) : (
+    <Text variant="rowTitle" style={styles.texts}>
+      {title}
+    </Text>
+  );
   return (
     <Touchable {...rest} style={[styles.row, style]}>
       {leading}
-      <View style={styles.body}>
-        <View style={styles.texts}>
-          <Text variant="rowTitle">{title}</Text>
-          {!!detail && (
-            <Text
-              variant="detail"
-              color="textSecondary"
-              numberOfLines={DETAIL_LINES}
-            >
-              {detail}
-            </Text>
-          )}
+      {trailing ? (
+        <View style={styles.body}>
+          {texts}
+          {trailing}
         </View>
-        {trailing}
-      </View>
+      ) : (
+        texts
+      )}
     </Touchable>
   );
 }
