@@ -50,7 +50,8 @@ export function CountriesTabView(props: Props) {
       onPress={props.onSelect}
       style={styles.select}
     >
-      <Text variant="label" color="primary">
+      {/* Any larger, it would break the title on a small phone. */}
+      <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
         {t('trip.select')}
       </Text>
     </Touchable>

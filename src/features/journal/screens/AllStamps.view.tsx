@@ -78,6 +78,11 @@ export function AllStampsView(props: Props) {
           }
         />
       </View>
+      {props.onRetryLoad && (
+        <View style={styles.failure}>
+          <LoadFailed onRetry={props.onRetryLoad} />
+        </View>
+      )}
       <CardList
         ref={list}
         testID="journal"
@@ -96,15 +101,13 @@ export function AllStampsView(props: Props) {
             />
           )
         }
-        ListFooterComponent={
-          props.onRetryLoad && <LoadFailed onRetry={props.onRetryLoad} />
-        }
       />
     </Screen>
   );
 }
 
 const useStyles = themedStyles(palette => ({
+  failure: { padding: space.m, paddingBottom: 0 },
   years: {
     paddingVertical: space.xs,
     borderBottomWidth: 1,

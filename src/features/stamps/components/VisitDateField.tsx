@@ -53,14 +53,16 @@ export function VisitDateField(props: Props) {
     <>
       <View style={styles.heading}>
         <Text variant="label">{t('stamps.date')}</Text>
-        <ChoiceChips
-          wrap
-          label={t('stamps.precision')}
-          options={PRECISIONS}
-          chosen={value.precision}
-          labelOf={precision => t(`stamps.${precision}`)}
-          onChoose={choosePrecision}
-        />
+        <View style={styles.precisions}>
+          <ChoiceChips
+            wrap
+            label={t('stamps.precision')}
+            options={PRECISIONS}
+            chosen={value.precision}
+            labelOf={precision => t(`stamps.${precision}`)}
+            onChoose={choosePrecision}
+          />
+        </View>
       </View>
       {byDay ? (
         <DateField label={t('stamps.date')} {...field} />
@@ -97,6 +99,7 @@ export function VisitDateField(props: Props) {
 }
 
 const styles = StyleSheet.create({
+  precisions: { maxWidth: '100%' },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
