@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import {
@@ -115,6 +116,27 @@ test('one trip follows another, starting from today at the same precision', asyn
   await select('Peru');
   await press('Continue');
   expect(button('Day')).toBeSelected();
+});
+
+test("the next trip's day is asked for at once, on wheels, on both phones", async () => {
+  await select('Japan');
+  await press('Continue');
+  expect(screen.queryByTestId('date-picker')).toBeNull();
+  await press('Save and add another trip');
+  await tick('Laos');
+  await press('Continue');
+  expect(screen.getByTestId('date-picker')).toBeOnTheScreen();
+  await press('Year');
+
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  await press('Day');
+  android.restore();
+  const [[{ display, onValueChange }]] = open.mock.calls;
+  expect(display).toBe('spinner');
+  act(() => onValueChange({}, new Date('1965-07-04T12:00:00Z')));
+  await press('Save');
+  expect(stored()).toEqual(['JP 2026-03-15 day', 'LA 1965-07-04 day']);
 });
 
 test("Cancel, Android's Back and an erase each end the selection", async () => {

@@ -1,3 +1,4 @@
+import { CONVERSATION, QUESTION } from '../../../test-support/chatStoryData';
 import { isStamp } from '../../domain/records';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { openDriver } from '../openDriver';
@@ -12,25 +13,6 @@ const stamp = (id, countryIso2, visitDate, more = {}) => ({
   note: null,
   createdAt: at(0),
   updatedAt: at(0),
-  ...more,
-});
-const chat = (id, more = {}) => ({
-  id,
-  countryIso2: null,
-  title: id,
-  createdAt: at(0),
-  updatedAt: at(0),
-  ...more,
-});
-const message = (id, conversationId, more = {}) => ({
-  id,
-  conversationId,
-  role: 'user',
-  text: id,
-  status: 'sending',
-  countryIso2: null,
-  topic: null,
-  createdAt: at(0),
   ...more,
 });
 const ids = rows => rows.map(row => row.id);
@@ -177,7 +159,11 @@ describe('the repository', () => {
   test('erases everything', async () => {
     await save(stamp('a', 'FR', '2020-01-01'));
     await repository.addWish({ countryIso2: 'JP', addedAt: at(0) });
-    await repository.saveQuestion(chat('c'), message('q', 'c'), 1);
+    await repository.saveQuestion(
+      { ...CONVERSATION, id: 'c' },
+      { ...QUESTION, conversationId: 'c' },
+      1,
+    );
     await repository.updateSettings({ theme: 'dark' });
     await repository.eraseAll();
     expect(await repository.readOverview()).toEqual(EMPTY);

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { anyDate, holds } from '../../../test-support/properties';
-import { findDateProblem, fromPickerInstant, toPickerInstant } from '../dates';
+import {
+  findDateProblem,
+  firstDayOf,
+  fromPickerInstant,
+  toPickerInstant,
+} from '../dates';
 import { checkStamp } from '../stamp';
 
 test.each([
@@ -30,7 +35,22 @@ test('every allowed date is valid and comes back from the picker unchanged', () 
 });
 
 test('a stored date left alone is valid even when it lies ahead', () => {
-  const fields = { visitDate: '2026-03-16', note: '' };
+  const fields = { visitDate: '2026-03-16', precision: 'day', note: '' };
   expect(checkStamp(fields, '2026-03-15', '2026-03-16').valid).toBe(true);
   expect(checkStamp(fields, '2026-03-15', '2026-03-17').valid).toBe(false);
+});
+
+test('an allowed day is in an allowed month and year, each stored as its first day', () => {
+  holds(
+    fc.property(anyDate(), visitDate => {
+      for (const [precision, first] of [
+        ['month', `${visitDate.slice(0, 7)}-01`],
+        ['year', `${visitDate.slice(0, 4)}-01-01`],
+      ]) {
+        const fields = { visitDate, precision, note: '' };
+        expect(firstDayOf(fields)).toBe(first);
+        expect(checkStamp(fields, visitDate).valid).toBe(true);
+      }
+    }),
+  );
 });
