@@ -32,7 +32,7 @@ function failedToSave(error: unknown) {
 /** Gives the number of stored rows that had to be left out. */
 export async function saveBackup() {
   try {
-    const { text, leftOut } = writeBackup(
+    const { text, leftOut } = await writeBackup(
       await repository.readContents(),
       new Date(),
     );

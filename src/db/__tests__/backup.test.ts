@@ -115,10 +115,10 @@ async function seen() {
 }
 
 const save = async () =>
-  writeBackup(await repository.readContents(), new Date()).text;
+  (await writeBackup(await repository.readContents(), new Date())).text;
 const restore = async file =>
   repository.saveMerge(
-    planMerge(await repository.readContents(), readBackup(file)),
+    planMerge(await repository.readContents(), await readBackup(file)),
   );
 
 test('any journal, saved and restored into an empty app, is the same journal', () =>

@@ -10,6 +10,7 @@ import {
   VERSION,
   type Contents,
 } from './format';
+import { mapInSlices } from './slices';
 
 const badValue = (place: string, value: unknown) =>
   new BackupError(
@@ -18,22 +19,27 @@ const badValue = (place: string, value: unknown) =>
       : { kind: 'badValue', place, value },
   );
 
+/** Read as UTF-8, UTF-16 has a NUL beside each letter, and other encodings have gaps. */
+const isMisread = (text: string) =>
+  // A gap at the very end is half of a character, where the file was cut.
+  text.includes('\0') || text.slice(0, -3).includes('\ufffd');
+
 function parse(text: string) {
   // A byte order mark counts as white space here.
   const json = text.trim();
   if (!json) {
     throw new BackupError({ kind: 'empty' });
   }
-  // Read as UTF-8, UTF-16 has a NUL beside each letter, and any other encoding has gaps.
-  const plain = json.split('\0').join('');
-  const looksOurs = /^\ufffd*\s*\{/.test(plain);
-  if (looksOurs && (plain !== json || /\ufffd[^\ufffd]/.test(json))) {
+  if (!/^[\ufffd\0\s]*\{/.test(json)) {
+    throw new BackupError({ kind: 'foreign' });
+  }
+  if (isMisread(json)) {
     throw new BackupError({ kind: 'notUtf8' });
   }
   try {
-    return Object(JSON.parse(json));
+    return JSON.parse(json);
   } catch {
-    throw new BackupError({ kind: looksOurs ? 'cutOff' : 'foreign' });
+    throw new BackupError({ kind: 'cutOff' });
   }
 }
 
@@ -59,7 +65,7 @@ function listReader<Row>(shape: Shape, key: keyof Row & string) {
     if (!Array.isArray(list)) {
       throw badValue(place, list);
     }
-    return list.map((entry, n) => {
+    return mapInSlices(list, (entry, n) => {
       const row = readEntry<Row>(shape, entry, `${place}[${n}]`);
       const value = row[key];
       if (seen.has(value)) {
@@ -76,7 +82,7 @@ function listReader<Row>(shape: Shape, key: keyof Row & string) {
 }
 
 /** Gives all of the file, or throws a BackupError for its first fault. */
-export function readBackup(text: string): Contents {
+export async function readBackup(text: string): Promise<Contents> {
   const file = parse(text);
   if (file.format !== FORMAT) {
     throw new BackupError({ kind: 'foreign' });
@@ -86,25 +92,22 @@ export function readBackup(text: string): Contents {
       ? new BackupError({ kind: 'newer' })
       : badValue('version', file.version);
   }
-  const stamps = listReader<Stamp>(ENTRIES.stamp, 'id')(file.stamps, 'stamps');
-  const wishes = listReader<WishItem>(ENTRIES.wish, 'countryIso2')(
-    file.wishes,
-    'wishes',
-  );
-  const conversations = listReader<Conversation>(ENTRIES.chat, 'id')(
-    file.chats,
-    'chats',
-  );
+  const readStamps = listReader<Stamp>(ENTRIES.stamp, 'id');
+  const readWishes = listReader<WishItem>(ENTRIES.wish, 'countryIso2');
+  const readChats = listReader<Conversation>(ENTRIES.chat, 'id');
   const readMessages = listReader<Message>(ENTRIES.message, 'id');
-  return {
-    stamps,
-    wishes,
-    conversations,
-    messages: conversations.flatMap(({ id }, n) =>
-      readMessages(file.chats[n].messages, `chats[${n}].messages`).map(
-        message => ({ ...message, conversationId: id }),
-      ),
-    ),
+  const contents: Contents = {
     settings: readEntry<Settings>(ENTRIES.settings, file.settings, 'settings'),
+    stamps: await readStamps(file.stamps, 'stamps'),
+    wishes: await readWishes(file.wishes, 'wishes'),
+    conversations: await readChats(file.chats, 'chats'),
+    messages: [],
   };
+  for (const [n, { id }] of contents.conversations.entries()) {
+    const place = `chats[${n}].messages`;
+    for (const message of await readMessages(file.chats[n].messages, place)) {
+      contents.messages.push({ ...message, conversationId: id });
+    }
+  }
+  return contents;
 }

@@ -1,13 +1,17 @@
 import { findBadField, type Shape } from '../records';
 import { ENTRIES, fieldsOf, FORMAT, VERSION, type Contents } from './format';
+import { mapInSlices } from './slices';
 
 /** A stored row that a restore would refuse is left out, and counted. */
-export function writeBackup(stored: Contents, savedAt: Date) {
+export async function writeBackup(stored: Contents, savedAt: Date) {
   let written = 0;
-  function entries(shape: Shape, rows: unknown[]) {
-    const sound = rows.filter(row => !findBadField(shape, row));
+  async function entries(shape: Shape, rows: unknown[]) {
+    const checked = await mapInSlices(rows, row =>
+      findBadField(shape, row) ? null : fieldsOf(shape, row),
+    );
+    const sound = checked.filter(entry => entry !== null);
     written += sound.length;
-    return sound.map(row => fieldsOf(shape, row));
+    return sound;
   }
 
   const { stamps, wishes, conversations, messages, settings } = stored;
@@ -22,13 +26,13 @@ export function writeBackup(stored: Contents, savedAt: Date) {
     version: VERSION,
     savedAt,
     settings,
-    stamps: entries(ENTRIES.stamp, stamps),
-    wishes: entries(ENTRIES.wish, wishes),
-    chats: entries(ENTRIES.chat, conversations).map(chat => ({
-      ...chat,
-      messages: entries(ENTRIES.message, byChat.get(chat.id) ?? []),
-    })),
+    stamps: await entries(ENTRIES.stamp, stamps),
+    wishes: await entries(ENTRIES.wish, wishes),
+    chats: await entries(ENTRIES.chat, conversations),
   };
+  for (const chat of file.chats) {
+    chat.messages = await entries(ENTRIES.message, byChat.get(chat.id) ?? []);
+  }
   return {
     // The reader takes a bare replacement character for a sign of the wrong encoding.
     text: `${JSON.stringify(file, null, 2).replace(/\ufffd/g, '\\ufffd')}\n`,
