@@ -1,4 +1,4 @@
-import { sqliteWorker } from './browser/connection.web';
+import { sqliteWorker } from './browser/sqliteWorker.web';
 import type { ChosenFile } from './driver';
 
 /** Safari starts a download some time after the click. */
@@ -17,7 +17,7 @@ export const saveJsonFile = async (name: string, text: string) =>
   download(name, text, 'application/json');
 
 export async function saveDatabaseFile(name: string) {
-  const bytes = await (await sqliteWorker()).readFile();
+  const bytes = await sqliteWorker().sqlite.readFile();
   return download(
     name,
     new Uint8Array(bytes ?? []),
@@ -25,8 +25,7 @@ export async function saveDatabaseFile(name: string) {
   );
 }
 
-export const deleteDatabaseFile = async () =>
-  (await sqliteWorker()).deleteFile();
+export const deleteDatabaseFile = () => sqliteWorker().sqlite.deleteFile();
 
 // Unlike File.text(), a FileReader heeds a UTF-16 byte order mark.
 const textOf = (file: File) =>

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
-import { openDriver } from '../db/openDriver';
+import { openRepository } from '../db/openRepository';
 import type { Repository } from '../db/repository';
-import { openSqliteRepository } from '../db/sqlite/openSqliteRepository';
 import { logFailure } from './logFailure';
 
 /** A write that takes longer is said to be still saving. */
@@ -19,7 +18,7 @@ export const useWrites = create<{
 }>(() => ({ slowCount: 0, unshown: [] }));
 
 export async function openDatabase() {
-  repository = await openSqliteRepository(await openDriver());
+  repository = await openRepository();
 }
 
 async function show(refresh: Step) {

@@ -1,121 +1,20 @@
-// SQLite for the browser: its makers' WebAssembly build, on a file in the origin's private folder.
-import initSqlite, {
-  type Database,
-  type SAHPoolUtil,
-  type Sqlite3Static,
-} from '@sqlite.org/sqlite-wasm';
-import { expose } from 'comlink';
-import { DATABASE_NAME, type SqlValue, type Statement } from '../driver';
-import {
-  deleteReleasedCopy,
-  moveReleasedCopy,
-  readReleasedCopy,
-} from './releasedCopy.worker';
-
-const PATH = `/${DATABASE_NAME}`;
-/** The database and its rollback journal. */
-const FILE_COUNT = 2;
-/** After a reload, the old page takes a moment to let go of the lock, and then of the files. */
-const HANDOVER_MS = 1500;
-const POOL_OPTIONS = {
-  directory: 'journal',
-  initialCapacity: FILE_COUNT,
-  // Without this, failing to open the files deletes them.
-  preserveOnInitFailure: true,
-  forceReinitIfPreviouslyFailed: true,
-};
-
-// The ways of storing that are not used would each start a worker, or warn that they cannot.
-Object.assign(globalThis, {
-  sqlite3ApiConfig: {
-    disable: { vfs: { kvvfs: true, opfs: true, 'opfs-wl': true } },
-  },
-});
-const loading = initSqlite();
-let sqlite: Sqlite3Static;
-let ownsFile = false;
-let pool: SAHPoolUtil;
-let database: Database;
-
-/** Only one tab can have the file open. It keeps the lock for life. */
-function claimFile() {
-  return new Promise<boolean>(resolve => {
-    navigator.locks
-      .request(
-        DATABASE_NAME,
-        { signal: AbortSignal.timeout(HANDOVER_MS) },
-        () => {
-          resolve(true);
-          return new Promise(() => {});
-        },
-      )
-      .catch(() => resolve(false));
-  });
-}
-
-async function openPool(deadline = Date.now() + HANDOVER_MS) {
-  try {
-    pool = await sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
-  } catch (error) {
-    const held = Object(error).name === 'NoModificationAllowedError';
-    if (!held || Date.now() > deadline) {
-      throw error;
-    }
-    await new Promise(resolve => setTimeout(resolve, 50));
-    await openPool(deadline);
-  }
-  await pool.reserveMinimumCapacity(FILE_COUNT);
-}
+import { expose, proxy } from 'comlink';
+import { problemBehind } from '../../domain/storageProblem';
+import { openSqliteRepository } from '../sqlite/openSqliteRepository';
+import { deleteFile, openDriver, readFile } from './driver.worker';
 
 const api = {
-  load: async () => void (sqlite = await loading),
-
-  /** False when another tab has the file. */
+  /** Gives the problem as a word, since an error loses its class on the way. */
   async open() {
-    ownsFile ||= await claimFile();
-    if (ownsFile) {
-      const [released] = await Promise.all([readReleasedCopy(), openPool()]);
-      if (released) {
-        await moveReleasedCopy(released, pool, PATH);
-      }
-      database = new pool.OpfsSAHPoolDb(PATH);
-      // With no other reader, SQLite need not look at the file again before each statement.
-      database.exec('PRAGMA locking_mode = EXCLUSIVE');
-    }
-    return ownsFile;
-  },
-
-  query: (sql: string, params?: SqlValue[]) =>
-    database.selectObjects(sql, params?.length ? params : undefined),
-
-  transact(statements: Statement[]) {
     try {
-      database.exec('BEGIN');
-      statements.forEach(([sql, params]) => api.query(sql, params));
-      database.exec('COMMIT');
+      return proxy(await openSqliteRepository(await openDriver()));
     } catch (error) {
-      // A full disk ends the transaction itself, and a second rollback would hide the cause.
-      if (!sqlite.capi.sqlite3_get_autocommit(database)) {
-        database.exec('ROLLBACK');
-      }
-      throw error;
+      console.warn(`Failed launch: ${error}`);
+      return problemBehind(error);
     }
   },
-
-  deleteReleasedCopy,
-
-  close: () => database.close(),
-
-  /** A damaged file may never have left IndexedDB. */
-  readFile: () =>
-    pool.getFileNames().includes(PATH)
-      ? pool.exportFile(PATH)
-      : readReleasedCopy(),
-
-  async deleteFile() {
-    await deleteReleasedCopy();
-    pool.getFileNames().forEach(name => pool.unlink(name));
-  },
+  readFile,
+  deleteFile,
 };
 
 export type SqliteWorker = typeof api;
