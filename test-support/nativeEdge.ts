@@ -1,5 +1,5 @@
 // Everything that the Jest tests replace. Above this edge, the app is the real one.
-import { AppState, NativeModules } from 'react-native';
+import { AppState, NativeModules, TextInput } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { device } from './device';
 import { documents, FileAccess, RNDocumentPicker } from './nativeFiles';
@@ -13,6 +13,9 @@ Object.assign(NativeModules, {
   FileAccess,
   RNDocumentPicker,
 });
+
+// React Native's stand-in for a text field lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 // Hermes has none of these.
 delete Intl.PluralRules;
