@@ -1,26 +1,27 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { findCountry } from '../../../domain/catalogue';
 import type { Conversation } from '../../../domain/chat';
 import { localDateOf } from '../../../domain/dates';
-import { nameIn } from '../../../domain/language';
+import { nameIn, type Language } from '../../../domain/language';
 import { formatDate } from '../../../i18n/formatDate';
-import { useLanguage } from '../../../i18n/useLanguage';
 import { size, space } from '../../../theme/measures';
+import { TrashIcon } from './TrashIcon';
 
 interface Props {
   conversation: Conversation;
+  /** From the list, since a translation hook in every row is slow to mount. */
+  t: TFunction;
+  language: Language;
   onOpen: (conversation: Conversation) => void;
   onDelete: (conversation: Conversation) => void;
 }
 
-export const ChatRow = memo(({ conversation, onOpen, onDelete }: Props) => {
-  const { t } = useTranslation();
-  const language = useLanguage();
+export const ChatRow = memo((props: Props) => {
+  const { conversation, t, language, onOpen, onDelete } = props;
   const { title, countryIso2, updatedAt } = conversation;
   const country = findCountry(countryIso2);
   const date = formatDate(t, localDateOf(new Date(updatedAt)));
@@ -36,7 +37,7 @@ export const ChatRow = memo(({ conversation, onOpen, onDelete }: Props) => {
       {/* Over the row, not in it: a screen reader cannot reach a button inside another. */}
       <IconButton
         label={t('assistant.deleteChat', { title })}
-        icon={Trash2}
+        icon={TrashIcon}
         color="textSecondary"
         onPress={() => onDelete(conversation)}
         style={styles.trash}

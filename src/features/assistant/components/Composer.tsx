@@ -12,8 +12,7 @@ import { themedStyles } from '../../../theme/themedStyles';
 import { submitOnEnter } from '../utils/submitOnEnter';
 
 interface Props {
-  /** Null until the chats are read. */
-  chatId: string | null;
+  chatId: string;
   editable: boolean;
   canSend: boolean;
   /** Resolves to whether the text was stored. */
@@ -26,12 +25,11 @@ export function Composer({ chatId, editable, canSend, onSend }: Props) {
   const styles = useStyles();
   const input = useRef<Field>(null);
   const [drafts, setDrafts] = useState<Record<string, string>>({});
-  const key = chatId ?? '';
-  const text = drafts[key] ?? '';
+  const text = drafts[chatId] ?? '';
   const setText = (typed: string) =>
-    setDrafts(old => ({ ...old, [key]: typed }));
-  const latest = useRef({ key, drafts });
-  latest.current = { key, drafts };
+    setDrafts(old => ({ ...old, [chatId]: typed }));
+  const latest = useRef({ chatId, drafts });
+  latest.current = { chatId, drafts };
   const length = countCodePoints(tidy(text));
 
   async function send() {
@@ -39,10 +37,10 @@ export function Composer({ chatId, editable, canSend, onSend }: Props) {
     if (
       canSend &&
       (await onSend(text)) &&
-      latest.current.drafts[key] === text
+      latest.current.drafts[chatId] === text
     ) {
       setText('');
-      if (latest.current.key === key) {
+      if (latest.current.chatId === chatId) {
         input.current?.clear();
       }
     }
@@ -58,7 +56,7 @@ export function Composer({ chatId, editable, canSend, onSend }: Props) {
           multiline
           label={t('assistant.message')}
           placeholder={t('assistant.placeholder')}
-          readOnly={!editable || !chatId}
+          readOnly={!editable}
           aria-disabled={!editable}
           invalid={length > MESSAGE_LIMIT}
           onChangeText={setText}

@@ -3,11 +3,11 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { SENDS_PER_HOUR } from '../../../domain/rateLimit';
 import { space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
-import { usePalette } from '../../../theme/ThemeProvider';
 
 const ICONS = {
   notSetUp: Unplug,
@@ -39,8 +39,6 @@ export function Notice({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const palette = usePalette();
-  const Icon = ICONS[hindrance];
   return (
     // An alert would read the countdown aloud every second.
     <View
@@ -48,7 +46,7 @@ export function Notice({
       role={isCountdown(hindrance) ? 'timer' : 'alert'}
       style={styles.banner}
     >
-      <Icon size={18} strokeWidth={1.8} color={palette.wishText} />
+      <Icon shape={ICONS[hindrance]} size={18} color="wishText" />
       <Text variant="label" color="wishText" style={styles.text}>
         {t(`assistant.${hindrance}`, {
           limit: SENDS_PER_HOUR,

@@ -1,10 +1,12 @@
 import Globe from 'lucide-react-native/icons/globe';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Flag } from '../../../components/common/Flag';
 import { Chevron } from '../../../components/ui/Chevron';
 import { ChoiceChips } from '../../../components/ui/ChoiceChips';
+import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -14,7 +16,6 @@ import { nameIn } from '../../../domain/language';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { size, space } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/themedStyles';
-import { usePalette } from '../../../theme/ThemeProvider';
 
 export interface SubjectProps {
   country: Country | undefined;
@@ -24,13 +25,27 @@ export interface SubjectProps {
   onTopic: (topic: Topic | null) => void;
 }
 
+const Topics = memo(
+  ({ topic, onTopic }: Pick<SubjectProps, 'topic' | 'onTopic'>) => {
+    const { t } = useTranslation();
+    return (
+      <ChoiceChips
+        label={t('assistant.topic')}
+        options={TOPICS}
+        chosen={topic}
+        labelOf={option => t(`topic.${option}`)}
+        onChoose={option => onTopic(option === topic ? null : option)}
+      />
+    );
+  },
+);
+
 /** What the chat is about. Both parts are optional. */
 export function Subject(props: SubjectProps) {
   const { country, topic } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <View style={styles.subject}>
       <View style={styles.countryRow}>
@@ -38,7 +53,7 @@ export function Subject(props: SubjectProps) {
           {country ? (
             <Flag country={country} size={20} />
           ) : (
-            <Globe size={20} strokeWidth={1.8} color={palette.primary} />
+            <Icon shape={Globe} size={20} color="primary" />
           )}
           <Text variant="label" style={styles.name}>
             {country ? nameIn(country, language) : t('assistant.chooseCountry')}
@@ -54,13 +69,7 @@ export function Subject(props: SubjectProps) {
           />
         )}
       </View>
-      <ChoiceChips
-        label={t('assistant.topic')}
-        options={TOPICS}
-        chosen={topic}
-        labelOf={option => t(`topic.${option}`)}
-        onChoose={option => props.onTopic(option === topic ? null : option)}
-      />
+      <Topics topic={topic} onTopic={props.onTopic} />
     </View>
   );
 }

@@ -55,6 +55,7 @@ export const Transcript = memo((props: TranscriptProps) => {
       }
       data={older}
       initialNumToRender={3}
+      maxToRenderPerBatch={3}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

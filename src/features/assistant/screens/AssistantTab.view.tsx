@@ -30,12 +30,12 @@ interface Props {
   onHistory: () => void;
 }
 
-export function AssistantTabView(props: Props) {
+function Chat(props: Props & { chatId: string }) {
   const { chatId, transcript, hindrance, subject } = props;
   const { messages, awaitedId } = transcript;
   const { t } = useTranslation();
   const language = useLanguage();
-  const canSend = !!chatId && !awaitedId && !hindrance;
+  const canSend = !awaitedId && !hindrance;
   // A retry is not a new message, so the device's limit leaves it alone.
   const canRetry = !awaitedId && (!hindrance || hindrance === 'limited');
   const readyQuestion =
@@ -45,6 +45,43 @@ export function AssistantTabView(props: Props) {
       country: nameIn(subject.country, language),
     });
 
+  return (
+    <>
+      {/* A small phone has no room for it above the keyboard. */}
+      {!props.keyboardShown && <Subject {...subject} />}
+      <View style={styles.fill}>
+        {messages.length > 0 ? (
+          <Transcript key={chatId} {...transcript} canRetry={canRetry} />
+        ) : (
+          <EmptyChat />
+        )}
+      </View>
+      {canSend &&
+        readyQuestion &&
+        !messages.some(({ text }) => text === readyQuestion) && (
+          <Button
+            kind="outline"
+            icon={Sparkles}
+            label={readyQuestion}
+            onPress={() => props.onSend(readyQuestion)}
+            style={styles.inset}
+          />
+        )}
+      {hindrance && (
+        <Notice hindrance={hindrance} secondsToWait={props.secondsToWait} />
+      )}
+      <Composer
+        chatId={chatId}
+        editable={!hindrance || isCountdown(hindrance)}
+        canSend={canSend}
+        onSend={props.onSend}
+      />
+    </>
+  );
+}
+
+export function AssistantTabView(props: Props) {
+  const { t } = useTranslation();
   return (
     // Outermost, since it measures itself against the top of the screen.
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -65,41 +102,12 @@ export function AssistantTabView(props: Props) {
           </>
         }
       >
-        {/* A small phone has no room for it above the keyboard. */}
-        {!props.keyboardShown && <Subject {...subject} />}
-        <View style={styles.fill}>
-          {props.onRetryLoad && (
-            <View style={styles.inset}>
-              <LoadFailed onRetry={props.onRetryLoad} />
-            </View>
-          )}
-          {chatId &&
-            (messages.length > 0 ? (
-              <Transcript key={chatId} {...transcript} canRetry={canRetry} />
-            ) : (
-              <EmptyChat />
-            ))}
-        </View>
-        {canSend &&
-          readyQuestion &&
-          !messages.some(({ text }) => text === readyQuestion) && (
-            <Button
-              kind="outline"
-              icon={Sparkles}
-              label={readyQuestion}
-              onPress={() => props.onSend(readyQuestion)}
-              style={styles.inset}
-            />
-          )}
-        {hindrance && (
-          <Notice hindrance={hindrance} secondsToWait={props.secondsToWait} />
+        {props.onRetryLoad && (
+          <View style={styles.inset}>
+            <LoadFailed onRetry={props.onRetryLoad} />
+          </View>
         )}
-        <Composer
-          chatId={chatId}
-          editable={!hindrance || isCountdown(hindrance)}
-          canSend={canSend}
-          onSend={props.onSend}
-        />
+        {props.chatId && <Chat {...props} chatId={props.chatId} />}
       </Screen>
     </KeyboardAvoidingView>
   );

@@ -4,6 +4,7 @@ import { Screen } from '../../../components/common/Screen';
 import { SwipeList } from '../../../components/common/SwipeList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import type { Conversation } from '../../../domain/chat';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { ChatRow } from '../components/ChatRow';
 
 interface Props {
@@ -20,13 +21,20 @@ export function ChatHistoryView({
   onBack,
 }: Props) {
   const { t } = useTranslation();
+  const language = useLanguage();
   return (
     <Screen title={t('assistant.history')} onBack={onBack}>
       <SwipeList
         data={conversations}
         onDelete={onDelete}
         renderRow={item => (
-          <ChatRow conversation={item} onOpen={onOpen} onDelete={onDelete} />
+          <ChatRow
+            conversation={item}
+            t={t}
+            language={language}
+            onOpen={onOpen}
+            onDelete={onDelete}
+          />
         )}
         ListEmptyComponent={
           <EmptyState
