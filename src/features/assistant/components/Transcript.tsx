@@ -16,6 +16,20 @@ export interface TranscriptProps {
   scroller?: Ref<Scroller>;
 }
 
+// Rough, and on the side of drawing too many.
+const LINES_IN_VIEW = 32;
+const LETTERS_IN_LINE = 40;
+
+/** How many messages above the newest the first frame needs. Long replies leave room for few. */
+function olderInView(messages: Message[]) {
+  let count = 0;
+  for (let lines = 0; lines < LINES_IN_VIEW && count < messages.length;) {
+    const { text } = messages[messages.length - ++count];
+    lines += 1 + Math.ceil(text.length / LETTERS_IN_LINE);
+  }
+  return Math.max(1, count - 1);
+}
+
 export const Transcript = memo((props: TranscriptProps) => {
   const { messages, awaitedId, unsavedReplies, canRetry, onRetry } = props;
   const newest = messages[messages.length - 1];
@@ -54,7 +68,7 @@ export const Transcript = memo((props: TranscriptProps) => {
         </View>
       }
       data={older}
-      initialNumToRender={3}
+      initialNumToRender={olderInView(messages)}
       maxToRenderPerBatch={3}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
