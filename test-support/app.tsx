@@ -1,11 +1,6 @@
 // Drives the real app through its screens.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
 import App from '../App';
 import { standInRelay } from '../src/api/standIn';
 import { i18n } from '../src/i18n/i18n';
@@ -105,17 +100,6 @@ export async function stampCountry(iso2, date, note?) {
   await openCountry(iso2);
   await stampVisit(date, note);
   await press('Back');
-}
-
-export async function swipeAway(id, distance = 120) {
-  act(() =>
-    fireGestureHandler(getByGestureTestId(`swipe-${id}`), [
-      { state: State.BEGAN },
-      { state: State.ACTIVE, translationX: -distance },
-      { state: State.END, translationX: -distance },
-    ]),
-  );
-  await wait(200);
 }
 
 /** What a screen reader would find in an element, piece by piece. */
