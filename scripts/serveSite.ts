@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
@@ -6,10 +6,11 @@ import { Hono } from 'hono';
 
 /** Serves a built site on loopback as a plain file host would, with its 404.html for the rest. */
 export function serveSite(root: string, port = 0) {
+  const notFound = path.join(root, '404.html');
   const app = new Hono()
     .use(serveStatic({ root }))
     .notFound(c =>
-      c.html(readFileSync(path.join(root, '404.html'), 'utf8'), 404),
+      c.html(existsSync(notFound) ? readFileSync(notFound, 'utf8') : '', 404),
     );
   return new Promise<{ url: string; close: () => void }>(resolve => {
     const server = serve(

@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { journalFile, storedFile } from '../../scripts/sampleJournal';
 import { keepTapsSingle } from './singleTaps';
+import { fingersOn } from './touch';
 
 export { expect };
 
@@ -60,22 +61,6 @@ export async function expectStats(page: Page, percent, visited, wish) {
 /** Drags a finger leftwards across an element. */
 export async function swipeAway(page: Page, element) {
   const { x, y, width, height } = await element.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const at = step => [{ x: x + width * 0.7 - step * 15, y: y + height / 2 }];
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: at(0),
-  });
-  for (let step = 1; step <= 10; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: at(step),
-    });
-  }
-  // Lifted at speed, the finger starts a fling, and Chromium spends the next tap on stopping it.
-  await page.waitForTimeout(150);
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
+  const from = { x: x + width * 0.7, y: y + height / 2 };
+  await (await fingersOn(page)).drag(from, { ...from, x: from.x - 150 });
 }
