@@ -1,5 +1,5 @@
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chevron } from '../../../components/ui/Chevron';
 import { Row } from '../../../components/ui/Row';
 import type { Stamp } from '../../../domain/stamp';
@@ -7,12 +7,13 @@ import { formatVisit } from '../../../i18n/formatDate';
 
 interface Props {
   stamp: Stamp;
+  /** From the list, since a translation hook in every row is slow to mount. */
+  t: TFunction;
   onEdit: (stamp: Stamp) => void;
   onDelete: (stamp: Stamp) => void;
 }
 
-export const StampRow = memo(({ stamp, onEdit, onDelete }: Props) => {
-  const { t } = useTranslation();
+export const StampRow = memo(({ stamp, t, onEdit, onDelete }: Props) => {
   return (
     <Row
       testID="stamp"

@@ -65,6 +65,7 @@ export function CountryDetailView(props: Props) {
         renderRow={stamp => (
           <StampRow
             stamp={stamp}
+            t={t}
             onEdit={props.onEdit}
             onDelete={props.onDelete}
           />
