@@ -38,8 +38,12 @@ export function CountriesTab() {
     useRoute<RouteProp<TabRoutes, 'Countries'>>().params ?? {};
   const [filters, setFilters] = useState(NO_FILTERS);
   useEffect(() => {
-    if (continent && status) {
-      setFilters({ query: '', continent, status });
+    if (continent || status) {
+      setFilters({
+        query: '',
+        continent: continent ?? 'all',
+        status: status ?? 'all',
+      });
       // Cleared, so that asking for the same filters again is a change.
       navigation.setParams({ continent: undefined, status: undefined });
     }
