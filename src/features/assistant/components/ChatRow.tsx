@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
+import { Trash } from '../../../components/ui/Trash';
 import { findCountry } from '../../../domain/catalogue';
 import type { Conversation } from '../../../domain/chat';
 import { localDateOf } from '../../../domain/dates';
 import { nameIn, type Language } from '../../../domain/language';
 import { formatDate } from '../../../i18n/formatDate';
 import { size, space } from '../../../theme/measures';
-import { TrashIcon } from './TrashIcon';
 
 interface Props {
   conversation: Conversation;
@@ -37,7 +37,7 @@ export const ChatRow = memo((props: Props) => {
       {/* Over the row, not in it: a screen reader cannot reach a button inside another. */}
       <IconButton
         label={t('assistant.deleteChat', { title })}
-        icon={TrashIcon}
+        icon={Trash}
         color="textSecondary"
         onPress={() => onDelete(conversation)}
         style={styles.trash}

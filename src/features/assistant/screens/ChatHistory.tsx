@@ -15,7 +15,7 @@ export function ChatHistory({ navigation }: ScreenProps<'ChatHistory'>) {
   const open = useCallback(
     (conversation: Conversation) =>
       openChat(conversation).then(
-        () => navigation.popTo('Tabs', { screen: 'Assistant' }),
+        () => navigation.isFocused() && navigation.goBack(),
         () => showToast(t('common.loadFailed'), 'error'),
       ),
     [navigation, t],
