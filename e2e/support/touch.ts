@@ -120,5 +120,3 @@ export async function fingersOn(page: Page) {
   };
   return fingers;
 }
-
-export type Fingers = Awaited<ReturnType<typeof fingersOn>>;

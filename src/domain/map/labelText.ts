@@ -1,5 +1,5 @@
 /** The smaller is for a land that has no room for the larger. */
-export const LABEL_FONT_SIZES = [11.5, 9.5];
+const LABEL_FONT_SIZES = [11.5, 9.5];
 /** Ems. */
 export const LABEL_LINE_HEIGHT = 1.1;
 /** Points. */

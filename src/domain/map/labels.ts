@@ -33,6 +33,8 @@ export interface Label {
   fromZoom: number;
 }
 
+export type Motion = 'resting' | 'panning' | 'zooming';
+
 export interface Wording {
   language: Language;
   fontScale: number;
@@ -46,8 +48,8 @@ export interface LabelView extends Wording {
   pinned: Land | null;
   /** Labels that stay where they are if they can, so that a pan does not shuffle them. */
   kept: readonly Label[];
-  /** Whether there is time to search the shapes for a land whose own spots are out of view. */
-  atRest: boolean;
+  /** While the map zooms, names only leave. Only at rest is there time to search the shapes for room. */
+  motion: Motion;
 }
 
 /** The world view is the traveller's picture, and stays free of names. */
@@ -216,9 +218,11 @@ export function placeLabels(view: LabelView): Label[] {
   }
   const unnamed = () =>
     near.filter(land => !labels.has(land) && isWorthNaming(land, zoom));
-  unnamed().forEach(land => put(firstLabel(land, view, fits)));
+  if (view.motion !== 'zooming') {
+    unnamed().forEach(land => put(firstLabel(land, view, fits)));
+  }
 
-  if (view.atRest) {
+  if (view.motion === 'resting') {
     const roomFor = findRoomInView(camera, stage);
     for (const land of unnamed()) {
       const [text] = setName(nameIn(land, view.language), view.fontScale);

@@ -3,7 +3,7 @@ import { boxAround, distance, overlaps, type Point } from './geometry';
 import { placedBox } from './labels';
 import type { Land } from './lands';
 import { nearestLap } from './projection';
-import type { Markers } from './scene';
+import type { Markers } from './markers';
 import { landHolding, nearestShore, tierDrawnAt } from './shapesAt';
 
 /** Points: a fingertip, but less far out, where that much would leave no open sea. */

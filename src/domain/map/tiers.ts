@@ -33,8 +33,7 @@ export const tierAt = (depth: number) =>
 export const columnsAt = (depth: number) => 2 << depth; // eslint-disable-line no-bitwise
 /** Map units. */
 export const sideAt = (depth: number) => WORLD_WIDTH / columnsAt(depth);
-export const rowsAt = (depth: number) =>
-  Math.ceil(WORLD_HEIGHT / sideAt(depth));
+const rowsAt = (depth: number) => Math.ceil(WORLD_HEIGHT / sideAt(depth));
 
 /** Map units. */
 export function boxOfSquare({ depth, column, row }: Square): Box {

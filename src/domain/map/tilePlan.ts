@@ -27,8 +27,9 @@ const FAR_AHEAD = 280;
 /** A tile this many levels finer than the view is too small to be worth its memory. */
 const MOST_LEVELS_FINER = 3;
 /** The work allowed in a frame, in characters of path data. A tile's pixels count for some too. */
-const FRAME_BUDGET = 9000;
+const FRAME_BUDGET = 6000;
 const COST_OF_A_SQUARE_POINT = 0.1;
+const COST_OF_OPEN_SEA = 400;
 
 function slotsIn(area: Box, level: number): Slot[] {
   const middle = middleOf(area);
@@ -88,17 +89,15 @@ const draw = (slot: Slot): Tile => ({
 /** All that is in view, for the first frame. */
 export const firstTiles = (plan: TilePlan) => plan.needed.map(draw);
 
-export function costOf({ level, drawing }: Tile) {
-  const paths = [
-    ...drawing.shapes.map(({ d }) => d),
-    drawing.lakes,
-    drawing.borders,
-  ];
-  return drawing.shapes.length === 0
-    ? FRAME_BUDGET / 20
-    : paths.reduce(
-        (sum, d) => sum + d.length,
-        tileSize(level) ** 2 * COST_OF_A_SQUARE_POINT,
+const leastCost = (level: number) =>
+  tileSize(level) ** 2 * COST_OF_A_SQUARE_POINT;
+
+function costOf({ level, drawing: { shapes, lakes, borders } }: Tile) {
+  return shapes.length === 0
+    ? COST_OF_OPEN_SEA
+    : shapes.reduce(
+        (sum, { d }) => sum + d.length,
+        leastCost(level) + lakes.length + borders.length,
       );
 }
 
@@ -118,6 +117,9 @@ export function nextTiles(
     ...plan.needed,
     ...plan.spare,
   ]) {
+    if (spent + leastCost(slot.level) > FRAME_BUDGET && added.length > 0) {
+      break;
+    }
     if (!have.has(slot.key)) {
       const tile = draw(slot);
       spent += costOf(tile);

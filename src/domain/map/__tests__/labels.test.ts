@@ -9,7 +9,7 @@ import { contains, grow, middleOf, overlaps } from '../geometry';
 import { placedBox } from '../labels';
 import { getLand } from '../lands';
 import { locateInScene } from '../locate';
-import { planMarkers } from '../scene';
+import { planMarkers } from '../markers';
 
 describe.each(LANGUAGES)('in %s', language => {
   const markersAt = (camera, more = {}, kept = []) =>
@@ -24,7 +24,7 @@ describe.each(LANGUAGES)('in %s', language => {
         ...more,
       },
       kept,
-      true,
+      'resting',
     );
   const namedAt = (camera, more) =>
     markersAt(camera, more).labels.map(({ land }) => land.code);

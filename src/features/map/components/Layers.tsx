@@ -56,5 +56,6 @@ export function Layers({ live, view, scene, marks, outlined, earned }: Props) {
 }
 
 const styles = StyleSheet.create({
-  layers: { flex: 1, pointerEvents: 'none' },
+  // A cursor of its own, or a browser would restyle every tile when the surface's changes.
+  layers: { flex: 1, pointerEvents: 'none', cursor: 'auto' },
 });

@@ -4,60 +4,91 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { isNear, type Camera } from '../../../domain/map/camera';
+import type { Motion } from '../../../domain/map/labels';
 import {
-  nextScene,
+  nextMarkers,
   planMarkers,
   type Markers,
-  type Scene,
   type Setting,
-} from '../../../domain/map/scene';
-import { firstTiles, planTiles } from '../../../domain/map/tilePlan';
+} from '../../../domain/map/markers';
+import {
+  firstTiles,
+  nextTiles,
+  planTiles,
+  type Tile,
+} from '../../../domain/map/tilePlan';
 import type { CameraRig } from './useCamera';
 
 /** A smaller move than this costs nothing: the tiles are ready for more. */
 const UNNOTICED = { pan: 24, zoom: 0.08 };
 
+/** Frames of tiles to each frame of markers, when both have work. */
+const TILE_TURNS = 2;
+
+interface Scene extends Markers {
+  tiles: readonly Tile[];
+  /** The camera at the last rest. */
+  restedAt: Camera;
+}
+
 function createScene(first: Camera, firstSetting: Setting) {
   let setting = firstSetting;
   let camera = first;
-  let atRest = true;
+  let motion: Motion = 'resting';
   let plan = planTiles(first, first, setting.stage);
+  /** Null while the plan is for a flight. */
   let plannedFor: Camera | null = first;
   let markers: Markers | null = null;
+  /** Whether the names are to be chosen anew, and not kept where they are. */
+  let afresh = true;
   let frame: number | null = null;
+  let turn = 0;
 
-  /** `restedAt` is the camera of the last rest. */
-  const store = createStore<Scene & { restedAt: Camera }>(() => ({
+  const store = createStore<Scene>(() => ({
     tiles: firstTiles(plan),
     dots: [],
     labels: [],
     restedAt: first,
   }));
-  /** Whether the names are to be chosen afresh, and not kept where they are. */
-  let afresh = true;
 
-  function step() {
-    frame = null;
-    const scene = store.getState();
+  function drawTiles({ tiles }: Scene) {
+    return { tiles: nextTiles(tiles, plan) };
+  }
+  function showMarkers(scene: Scene) {
     markers ??= planMarkers(
       camera,
       setting,
       afresh ? [] : scene.labels,
-      atRest,
+      motion,
     );
     afresh = false;
-    const next = { ...scene, ...nextScene(scene, plan, markers) };
-    if (!shallow(scene, next)) {
-      store.setState(next);
-      wake();
-    }
+    return nextMarkers(scene, markers);
   }
+  function attempt(job: (scene: Scene) => Partial<Scene>) {
+    const scene = store.getState();
+    const next = { ...scene, ...job(scene) };
+    const changed = !shallow(scene, next);
+    if (changed) {
+      store.setState(next);
+    }
+    return changed;
+  }
+  /** Does one job in each frame, until neither has anything left. */
   function wake() {
-    frame ??= requestAnimationFrame(step);
+    frame ??= requestAnimationFrame(() => {
+      frame = null;
+      turn = (turn + 1) % (TILE_TURNS + 1);
+      if (
+        (turn ? [drawTiles, showMarkers] : [showMarkers, drawTiles]).some(
+          attempt,
+        )
+      ) {
+        wake();
+      }
+    });
   }
 
-  /** `goal` is where a flight will end. */
-  function look(now: Camera, goal: Camera | null, resting = false) {
+  function follow(now: Camera, goal: Camera | null, moving: Motion) {
     if (
       goal ||
       !plannedFor ||
@@ -67,24 +98,31 @@ function createScene(first: Camera, firstSetting: Setting) {
       plannedFor = goal ? null : now;
     }
     camera = now;
-    atRest = resting;
+    motion = moving;
     markers = null;
     wake();
   }
 
   return {
     ...store,
-    look,
+    /** `goal` is where a flight will end. */
+    look(now: Camera, goal: Camera | null) {
+      const zooms = !isNear(camera, now, {
+        pan: Infinity,
+        zoom: UNNOTICED.zoom / 2,
+      });
+      follow(now, goal, zooms ? 'zooming' : 'panning');
+    },
     rest(now: Camera) {
       afresh ||= now.zoom !== store.getState().restedAt.zoom;
       store.setState({ restedAt: now });
-      look(now, null, true);
+      follow(now, null, 'resting');
     },
     set(next: Setting) {
       setting = next;
       plannedFor = null;
       afresh = true;
-      look(camera, null, atRest);
+      follow(camera, null, motion);
     },
     stop() {
       cancelAnimationFrame(frame ?? 0);

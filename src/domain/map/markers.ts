@@ -1,12 +1,11 @@
-// What is on the map, and how it catches up with the camera: a little in each frame.
+// The dots and names that a view calls for, and the next few to show.
 import { viewBox, type Camera } from './camera';
 import { dottedAt } from './dots';
 import type { Stage } from './framing';
 import { distance } from './geometry';
-import { placeLabels, type Label, type Wording } from './labels';
+import { placeLabels, type Label, type Motion, type Wording } from './labels';
 import type { Land } from './lands';
 import { WORLD_WIDTH } from './projection';
-import { nextTiles, type Tile, type TilePlan } from './tilePlan';
 
 export interface PlacedDot {
   key: string;
@@ -20,10 +19,6 @@ export interface Markers {
   labels: readonly Label[];
 }
 
-export interface Scene extends Markers {
-  tiles: readonly Tile[];
-}
-
 /** All that decides the markers, but for the camera. */
 export interface Setting extends Wording {
   stage: Stage;
@@ -35,7 +30,7 @@ export interface Setting extends Wording {
 /** Points around the view in which dots are ready. */
 const DOT_MARGIN = 60;
 /** New or changed markers in a frame. */
-const MARKERS_AT_ONCE = { dots: 8, labels: 3 };
+const MARKERS_AT_ONCE = { dots: 5, labels: 3 };
 
 function dotsIn(dotted: readonly Land[], camera: Camera, stage: Stage) {
   const [left, top, right, bottom] = viewBox(camera, stage, DOT_MARGIN);
@@ -55,12 +50,12 @@ export function planMarkers(
   camera: Camera,
   setting: Setting,
   kept: readonly Label[],
-  atRest: boolean,
+  motion: Motion,
 ): Markers {
   const dotted = dottedAt(camera.zoom, setting.isMarked);
   return {
     dots: dotsIn(dotted, camera, setting.stage),
-    labels: placeLabels({ ...setting, camera, dotted, kept, atRest }),
+    labels: placeLabels({ ...setting, camera, dotted, kept, motion }),
   };
 }
 
@@ -90,21 +85,12 @@ const isSameLabel = (a: Label, b: Label) =>
   a.box[1] === b.box[1] &&
   distance(a.at, b.at) === 0;
 
-export const nextScene = (
-  scene: Scene,
-  plan: TilePlan,
-  markers: Markers,
-): Scene => ({
-  tiles: nextTiles(scene.tiles, plan),
-  dots: approach(
-    scene.dots,
-    markers.dots,
-    MARKERS_AT_ONCE.dots,
-    dot => dot.key,
-  ),
+/** One frame's work. */
+export const nextMarkers = (shown: Markers, wanted: Markers): Markers => ({
+  dots: approach(shown.dots, wanted.dots, MARKERS_AT_ONCE.dots, dot => dot.key),
   labels: approach(
-    scene.labels,
-    markers.labels,
+    shown.labels,
+    wanted.labels,
     MARKERS_AT_ONCE.labels,
     label => label.land,
     isSameLabel,
