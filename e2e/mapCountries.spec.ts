@@ -15,7 +15,7 @@ const slips = fc.sample(
   fc.record({ degrees: fc.nat(359), tenths: fc.integer({ min: 25, max: 50 }) }),
   { seed: 1, numRuns: COUNTRIES.length, unbiased: true },
 );
-const BATCH = 50;
+const BATCH = 20;
 
 for (let first = 0; first < COUNTRIES.length; first += BATCH) {
   const batch = COUNTRIES.slice(first, first + BATCH);
