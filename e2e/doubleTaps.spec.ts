@@ -83,14 +83,16 @@ for (const gap of [120, 250]) {
     });
 
     test('on "Erase everything" changes no setting', async ({ page }) => {
-      await openWith(page, TRAVELLER, '/profile');
+      await page.goto('/profile');
+      const english = await middleOf(button(page, 'English'));
       await button(page, 'Erase all data').tap();
       await button(page, 'Continue').tap();
-      const { x, y } = await middleOf(button(page, 'Erase everything'));
-      await doubleTap(page, { x: x - 50, y }, gap);
-      await expect(
-        shown(page, 'Your journey starts with the first stamp'),
-      ).toBeVisible();
+      // The dialog moves half as far as the window grows. This puts its button over the chip.
+      const { y } = await middleOf(button(page, 'Erase everything'));
+      const height = Math.round(844 + 2 * (english.y - y));
+      await page.setViewportSize({ width: 390, height });
+      await doubleTap(page, english, gap);
+      await expect(shown(page, 'All data erased')).toBeVisible();
       await expect(page.getByRole('button', { pressed: true })).toHaveText([
         'System',
         'System',
