@@ -18,6 +18,7 @@ test('a second tab waits for the first, and overwrites nothing', async ({
   await second.goto('/country/JP');
   await expect(shown(second, 'Open in another tab')).toBeVisible();
 
+  await page.bringToFront();
   await stampVisit(page, '2024-01-02');
   await page.close();
   await button(second, 'Retry').tap();

@@ -113,6 +113,21 @@ const compileHint: Plugin = {
   },
 };
 
+// Files of their own compile side by side. StyleSheet also throws and catches as it loads,
+// for which Chromium parses the whole file that holds it again.
+export const separateChunks = [
+  'node_modules/react-dom/',
+  'node_modules/react-native-web/dist/exports/StyleSheet/',
+  'node_modules/react-native-web/',
+  'node_modules/react-native-reanimated/',
+  'node_modules/react-native-gesture-handler/',
+  'node_modules/@react-navigation/',
+  'src/assets/map/',
+].map(folder => ({
+  name: path.basename(folder).replace('@', ''),
+  test: (id: string) => id.includes(folder),
+}));
+
 export const reactNativeWeb = (): PluginOption[] => [
   resolution,
   compileHint,

@@ -1,23 +1,12 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
 import { launchSign } from './launchSign.mts';
-import { projectRoot, reactNativeWeb } from './reactNativeWeb.mts';
+import {
+  projectRoot,
+  reactNativeWeb,
+  separateChunks,
+} from './reactNativeWeb.mts';
 import { staticPages } from './staticPages.mts';
-
-// Files of their own compile side by side. StyleSheet also throws and catches as it loads,
-// for which Chromium parses the whole file that holds it again.
-const APART = [
-  'node_modules/react-dom/',
-  'node_modules/react-native-web/dist/exports/StyleSheet/',
-  'node_modules/react-native-web/',
-  'node_modules/react-native-reanimated/',
-  'node_modules/react-native-gesture-handler/',
-  'node_modules/@react-navigation/',
-  'src/assets/map/',
-].map(folder => ({
-  name: path.basename(folder).replace('@', ''),
-  test: (id: string) => id.includes(folder),
-}));
 
 export default defineConfig({
   root: import.meta.dirname,
@@ -32,7 +21,7 @@ export default defineConfig({
     rolldownOptions: {
       output: {
         codeSplitting: {
-          groups: [{ name: 'first', tags: ['$initial'] }, ...APART],
+          groups: [{ name: 'first', tags: ['$initial'] }, ...separateChunks],
         },
       },
     },
