@@ -14,7 +14,9 @@ export function today() {
       month: '2-digit',
       day: '2-digit',
     });
-    const [month, day, year] = formatters[timeZone].format(new Date()).split('/');
+    const [month, day, year] = formatters[timeZone]
+      .format(new Date())
+      .split('/');
     return `${year}-${month}-${day}`;
   } catch {
     // Hermes refuses some zone names, such as a bare offset; stamping must go on.

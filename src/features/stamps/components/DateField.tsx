@@ -19,7 +19,7 @@ import { usePalette, useScheme } from '../../../theme/ThemeProvider';
 import type { DateFieldProps } from './dateFieldProps';
 
 export function DateField(props: DateFieldProps) {
- const { label, date, invalid, autoFocus, onChange } = props;
+  const { label, date, invalid, autoFocus, onChange } = props;
   const { t } = useTranslation();
   const field = useFieldStyles();
   const palette = usePalette();

@@ -4,7 +4,7 @@ import { usePalette } from '../../../theme/ThemeProvider';
 import type { DateFieldProps } from './dateFieldProps';
 
 export function DateField(props: DateFieldProps) {
- const { label, date, invalid, autoFocus, onChange } = props;
+  const { label, date, invalid, autoFocus, onChange } = props;
   const palette = usePalette();
   const style = {
     boxSizing: 'border-box',

@@ -35,6 +35,10 @@ export async function saveAndReport(
   if (outcome === 'failed' || outcome === 'invalid') {
     return false;
   }
-  showToast(toast ?? i18n.t(`stamps.${outcome}`), 'success', describeEarned(before));
+  showToast(
+    toast ?? i18n.t(`stamps.${outcome}`),
+    'success',
+    describeEarned(before),
+  );
   return true;
 }
