@@ -9,6 +9,7 @@ import {
   pickDate,
   press,
   readStats,
+  restartApp,
   stampCountry,
   textOf,
   textsOfAll,
@@ -118,25 +119,33 @@ test('one trip follows another, starting from today at the same precision', asyn
   expect(button('Day')).toBeSelected();
 });
 
-test("the next trip's day is asked for at once, on wheels, on both phones", async () => {
-  await select('Japan');
-  await press('Continue');
-  expect(screen.queryByTestId('date-picker')).toBeNull();
-  await press('Save and add another trip');
-  await tick('Laos');
-  await press('Continue');
-  expect(screen.getByTestId('date-picker')).toBeOnTheScreen();
-  await press('Year');
+describe("the next trip's day is asked for at once, on wheels", () => {
+  async function reachSecondTrip() {
+    await select('Japan');
+    await press('Continue');
+    expect(screen.queryByTestId('date-picker')).toBeNull();
+    await press('Save and add another trip');
+    await tick('Laos');
+    await press('Continue');
+  }
 
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
-  const android = jest.replaceProperty(Platform, 'OS', 'android');
-  await press('Day');
-  android.restore();
-  const [[{ display, onValueChange }]] = open.mock.calls;
-  expect(display).toBe('spinner');
-  act(() => onValueChange({}, new Date('1965-07-04T12:00:00Z')));
-  await press('Save');
-  expect(stored()).toEqual(['JP 2026-03-15 day', 'LA 1965-07-04 day']);
+  test('on iOS', async () => {
+    await reachSecondTrip();
+    expect(screen.getByTestId('date-picker')).toBeOnTheScreen();
+  });
+
+  test('on Android', async () => {
+    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await restartApp();
+    await reachSecondTrip();
+    expect(open).toHaveBeenCalledTimes(1);
+    const [{ display, onValueChange }] = open.mock.lastCall;
+    expect(display).toBe('spinner');
+    act(() => onValueChange({}, new Date('1965-07-04T12:00:00Z')));
+    await press('Save');
+    expect(stored()).toEqual(['JP 2026-03-15 day', 'LA 1965-07-04 day']);
+  });
 });
 
 test("Cancel, Android's Back and an erase each end the selection", async () => {
