@@ -22,7 +22,7 @@ const light = {
   mapOtherLand: '#FBFCFD',
   mapSelected: '#34D399',
   mapSea: '#B9DAF5',
-  mapBorder: '#8A94A3',
+  mapBorder: '#9FAABB',
   mapHalo: '#F3F8FE',
 };
 
@@ -52,7 +52,7 @@ const dark: Palette = {
   mapSelected: '#34D399',
   mapSea: '#0C2B4D',
   mapBorder: '#0B1120',
-  mapHalo: '#0C2B4D',
+  mapHalo: '#1B2A3F',
 };
 
 export const palettes = { light, dark };

@@ -7,6 +7,7 @@ import { boxOfSquare, cutBox, onFirstLap, tierAt } from './tiers';
 
 /** SVG path data for one tile, in the steps of its tier. */
 export interface Drawing {
+  level: number;
   /** The tile's own square. The paths run a little beyond it. */
   box: Box;
   stepsToAPoint: number;
@@ -60,6 +61,7 @@ export function drawTile(level: number, column: number, row: number): Drawing {
   );
 
   return {
+    level,
     box: [left, top, right, bottom],
     stepsToAPoint,
     shapes: cell.lands

@@ -60,6 +60,9 @@ const LEAST_SIZE = { country: 3, other: 9 };
 const SPECKS_FROM = 3;
 /** From here a land is named even if its name must lie on its neighbours. */
 const ANYWAY_FROM = { speck: 12, larger: 48 };
+/** Points across. So large a land has better places for its name than a shore, or the view's edge. */
+const SPACIOUS = 180;
+const EDGE_ROOM = 16;
 
 function labelAt(
   land: Land,
@@ -218,23 +221,26 @@ export function placeLabels(view: LabelView): Label[] {
   }
   const unnamed = () =>
     near.filter(land => !labels.has(land) && isWorthNaming(land, zoom));
-  if (view.motion !== 'zooming') {
-    unnamed().forEach(land => put(firstLabel(land, view, fits)));
-  }
+  const roomFor = findRoomInView(camera, stage);
+  const labelInView = (land: Land) => {
+    const [text] = setName(nameIn(land, view.language), view.fontScale);
+    return roomFor(land, text)
+      .map(({ at, inside }) => labelAt(land, text, at, 0, 0, 0.9 * zoom, inside))
+      .find(fits);
+  };
+  const isWellInside = (label: Label) =>
+    label.inside && contains(grow(clear, -EDGE_ROOM), placedBox(label, zoom)) && fits(label);
 
   if (view.motion === 'resting') {
-    const roomFor = findRoomInView(camera, stage);
     for (const land of unnamed()) {
-      const [text] = setName(nameIn(land, view.language), view.fontScale);
-      put(
-        roomFor(land, text)
-          .map(({ at, inside }) =>
-            labelAt(land, text, at, 0, 0, 0.9 * zoom, inside),
-          )
-          .find(fits),
-      );
+      const spacious =
+        land.size * zoom < SPACIOUS ? undefined : (firstLabel(land, view, isWellInside) ?? labelInView(land));
+      put(spacious ?? firstLabel(land, view, fits) ?? labelInView(land));
     }
   } else {
+    if (view.motion === 'panning') {
+      unnamed().forEach(land => put(firstLabel(land, view, fits)));
+    }
     // Under the fingers a name slides out of the view, and does not vanish at its edge.
     for (const label of stillDue) {
       const box = placedBox(label, zoom);

@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { G } from 'react-native-svg';
 import { toneOf, type Marks } from '../../../components/common/map/colors';
 import { TilePaths } from '../../../components/common/map/TilePaths';
 import type { Tile } from '../../../domain/map/tilePlan';
@@ -10,6 +11,10 @@ interface Props {
   tile: Tile;
   marks: Marks;
 }
+
+// A browser softens each path at the tile's edge, so land would show through a lake there.
+// A group that is not quite opaque is flattened first, as a phone's bitmap is.
+const FLATTENS_LAKES = Platform.OS === 'web';
 
 const looksTheSame = (before: Props, after: Props) =>
   before.tile === after.tile &&
@@ -24,6 +29,7 @@ const looksTheSame = (before: Props, after: Props) =>
  */
 export const MapTile = memo(({ tile, marks }: Props) => {
   const backgroundColor = usePalette().mapSea;
+  const paths = <TilePaths drawing={tile.drawing} marks={marks} />;
   return (
     <>
       <View
@@ -32,7 +38,7 @@ export const MapTile = memo(({ tile, marks }: Props) => {
       />
       {tile.drawing.shapes.length > 0 && (
         <TileSvg tile={tile} bleed={1}>
-          <TilePaths drawing={tile.drawing} marks={marks} />
+          {FLATTENS_LAKES && tile.drawing.lakes ? <G opacity={0.996}>{paths}</G> : paths}
         </TileSvg>
       )}
     </>
