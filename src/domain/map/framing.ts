@@ -143,15 +143,18 @@ export function cameraFor(subject: Subject, stage: Stage): Camera {
           standing(region),
         );
   }
-  return fit(
-    getLand(subject.country).frame,
-    stage,
-    grow(stage.clear, -COUNTRY_MARGIN * (stage.clear[3] - stage.clear[1])),
-    {
-      min,
-      max: Math.min(max, CLOSEST_FRAME),
-    },
-  );
+  const [left, top, right, bottom] = stage.clear;
+  const [buttonsLeft, buttonsTop] = stage.buttons ?? [right, bottom];
+  const within = (room: Box) =>
+    fit(
+      getLand(subject.country).frame,
+      stage,
+      grow(room, -COUNTRY_MARGIN * (bottom - top)),
+      { min, max: Math.min(max, CLOSEST_FRAME) },
+    );
+  const aboveButtons = within([left, top, right, buttonsTop]);
+  const besideButtons = within([left, top, buttonsLeft, bottom]);
+  return besideButtons.zoom > aboveButtons.zoom ? besideButtons : aboveButtons;
 }
 
 /** The subject that brings a camera back. */

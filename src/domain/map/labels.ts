@@ -225,16 +225,22 @@ export function placeLabels(view: LabelView): Label[] {
   const labelInView = (land: Land) => {
     const [text] = setName(nameIn(land, view.language), view.fontScale);
     return roomFor(land, text)
-      .map(({ at, inside }) => labelAt(land, text, at, 0, 0, 0.9 * zoom, inside))
+      .map(({ at, inside }) =>
+        labelAt(land, text, at, 0, 0, 0.9 * zoom, inside),
+      )
       .find(fits);
   };
   const isWellInside = (label: Label) =>
-    label.inside && contains(grow(clear, -EDGE_ROOM), placedBox(label, zoom)) && fits(label);
+    label.inside &&
+    contains(grow(clear, -EDGE_ROOM), placedBox(label, zoom)) &&
+    fits(label);
 
   if (view.motion === 'resting') {
     for (const land of unnamed()) {
       const spacious =
-        land.size * zoom < SPACIOUS ? undefined : (firstLabel(land, view, isWellInside) ?? labelInView(land));
+        land.size * zoom < SPACIOUS
+          ? undefined
+          : (firstLabel(land, view, isWellInside) ?? labelInView(land));
       put(spacious ?? firstLabel(land, view, fits) ?? labelInView(land));
     }
   } else {

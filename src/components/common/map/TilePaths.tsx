@@ -6,7 +6,8 @@ import { FILL, toneOf, type Marks, type Tone } from './colors';
 
 const TONES = Object.keys(FILL) as Tone[];
 /** Points. A line of one pixel draws several times faster than any wider one, and far out there are many borders. */
-const borderWidth = (level: number) => (level < 7 ? Math.min(0.5, 1 / PixelRatio.get()) : 0.9);
+const borderWidth = (level: number) =>
+  level < 7 ? Math.min(0.5, 1 / PixelRatio.get()) : 0.9;
 const SELECTED_OUTLINE = 1;
 
 /** A tile's shapes in as few paths as there are colours, since each is a native view. */

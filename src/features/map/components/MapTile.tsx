@@ -38,7 +38,11 @@ export const MapTile = memo(({ tile, marks }: Props) => {
       />
       {tile.drawing.shapes.length > 0 && (
         <TileSvg tile={tile} bleed={1}>
-          {FLATTENS_LAKES && tile.drawing.lakes ? <G opacity={0.996}>{paths}</G> : paths}
+          {FLATTENS_LAKES && tile.drawing.lakes ? (
+            <G opacity={0.996}>{paths}</G>
+          ) : (
+            paths
+          )}
         </TileSvg>
       )}
     </>
