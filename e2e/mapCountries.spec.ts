@@ -138,3 +138,8 @@ test.describe('in Tokyo', () => {
     expect(Math.hypot(found.x - left.x, found.y - left.y)).toBeLessThan(1);
   });
 });
+
+test('an address with a bad number shows the whole world', async ({ page }) => {
+  await page.goto('/map?lat=north&lng=7&zoom=16');
+  expect((await restingCamera(page)).zoom).toBeCloseTo(1);
+});

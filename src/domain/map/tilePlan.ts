@@ -133,7 +133,8 @@ export function nextTiles(
 
   // A tile of another level stays for as long as it fills a gap in view.
   const holes = lacking(plan.inView);
-  const isInUse = ({ level, box }: Tile) =>
+  const isInUse = ({ key, level, box }: Tile) =>
+    plan.inView.some(slot => slot.key === key) ||
     (level === plan.level &&
       plan.keptAreas.some(area => overlaps(area, box))) ||
     (level === plan.coarse && overlaps(plan.coarseArea, box)) ||

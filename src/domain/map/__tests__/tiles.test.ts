@@ -104,6 +104,13 @@ test('in a zoom, an old tile stays until the new ones cover it', () => {
   }
 });
 
+test('a flight sets off on the sharp tiles that it has', () => {
+  const camera = { ...project({ lat: 46, lng: 10 }), zoom: 8 };
+  const sharp = firstTiles(planFor(camera));
+  const flight = planTiles(camera, { ...camera, x: 300, zoom: 3 }, phone);
+  expect(nextTiles(sharp, flight)).toEqual(expect.arrayContaining(sharp));
+});
+
 test('each lap of the world is drawn alike', () => {
   expect(drawTile(6, -1, 4)).toEqual(drawTile(6, columnsAt(3) - 1, 4));
 });

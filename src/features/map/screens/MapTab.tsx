@@ -12,6 +12,7 @@ import { nameIn } from '../../../domain/language';
 import { readAddress } from '../../../domain/map/address';
 import {
   homeMeridian,
+  WORLD,
   type Region,
   type Subject,
 } from '../../../domain/map/framing';
@@ -45,7 +46,10 @@ export function MapTab() {
   useSelectionBack();
 
   const address = useMemo(
-    () => readAddress({ lat, lng, zoom }),
+    () =>
+      (lat ?? lng ?? zoom) === undefined
+        ? null
+        : (readAddress({ lat, lng, zoom }) ?? WORLD),
     [lat, lng, zoom],
   );
   const [subject, setSubject] = useState<Subject | null>(
