@@ -1,6 +1,6 @@
 import { dotReach, dottedAt, FINGERTIP } from './dots';
 import { boxAround, distance, overlaps, type Point } from './geometry';
-import { placedBox } from './labels';
+import { placedBox } from './label';
 import type { Land } from './lands';
 import { nearestLap } from './projection';
 import type { Markers } from './markers';

@@ -3,7 +3,8 @@ import { viewBox, type Camera } from './camera';
 import { dottedAt } from './dots';
 import type { Stage } from './framing';
 import { distance } from './geometry';
-import { placeLabels, type Label, type Motion, type Wording } from './labels';
+import type { Label, Wording } from './label';
+import { placeLabels, type Motion } from './placeLabels';
 import type { Land } from './lands';
 import { WORLD_WIDTH } from './projection';
 

@@ -6,7 +6,7 @@ import { LANGUAGES } from '../../language';
 import { viewBox } from '../camera';
 import { cameraFor } from '../framing';
 import { contains, grow, middleOf, overlaps } from '../geometry';
-import { placedBox } from '../labels';
+import { placedBox } from '../label';
 import { getLand } from '../lands';
 import { locateInScene } from '../locate';
 import { planMarkers } from '../markers';

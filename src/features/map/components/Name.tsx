@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import Svg, { Text } from 'react-native-svg';
 import type { Tone } from '../../../components/common/map/colors';
-import type { Label } from '../../../domain/map/labels';
+import type { Label } from '../../../domain/map/label';
 import { LABEL_HALO, LABEL_LINE_HEIGHT } from '../../../domain/map/labelText';
 import { fontFamily } from '../../../theme/measures';
 import type { ColorName } from '../../../theme/palette';

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { isNear, type Camera } from '../../../domain/map/camera';
-import type { Motion } from '../../../domain/map/labels';
+import type { Motion } from '../../../domain/map/placeLabels';
 import {
   nextMarkers,
   planMarkers,
@@ -119,9 +119,11 @@ function createScene(first: Camera, firstSetting: Setting) {
       follow(now, null, 'resting');
     },
     set(next: Setting) {
+      afresh ||=
+        next.language !== setting.language ||
+        next.fontScale !== setting.fontScale;
       setting = next;
       plannedFor = null;
-      afresh = true;
       follow(camera, null, motion);
     },
     stop() {

@@ -1,163 +1,43 @@
 // Chooses the names for a view. Each is a target for its land, so none lies on another country's middle.
-import { nameIn, type Language } from '../language';
-import { boxOnMap, type Camera } from './camera';
-import { DOT_RADIUS, dotScale, isSpeck } from './dotSize';
+import { nameIn } from '../language';
+import { viewBox } from './camera';
+import { DOT_RADIUS, dotScale } from './dotSize';
 import type { Stage } from './framing';
 import {
   boxAround,
-  clamp,
   contains,
   grow,
   middleOf,
   offset,
   overlaps,
   type Box,
-  type Point,
 } from './geometry';
-import { setName, type SetName } from './labelText';
+import {
+  firstLabel,
+  isWorthNaming,
+  labelAt,
+  placedBox,
+  type Label,
+  type NamingView,
+} from './label';
+import { setName } from './labelText';
 import { LANDS, type Land } from './lands';
 import { nearestLap } from './projection';
 import { findRoomInView } from './roomInView';
-import { LONG, SIDES, SQUAT } from './spot';
-
-export interface Label {
-  land: Land;
-  text: SetName;
-  /** A map point, on the lap in view. */
-  at: Point;
-  /** Points from there. */
-  box: Box;
-  /** It lies on its own land alone, so it needs no halo. */
-  inside: boolean;
-  /** Any farther out, it has no room here. */
-  fromZoom: number;
-}
 
 export type Motion = 'resting' | 'panning' | 'zooming';
 
-export interface Wording {
-  language: Language;
-  fontScale: number;
-}
-
-export interface LabelView extends Wording {
-  camera: Camera;
+interface LabelView extends NamingView {
   stage: Stage;
-  dotted: readonly Land[];
-  /** Named first, and whether or not it has room. */
-  pinned: Land | null;
   /** Labels that stay where they are if they can, so that a pan does not shuffle them. */
   kept: readonly Label[];
   /** While the map zooms, names only leave. Only at rest is there time to search the shapes for room. */
   motion: Motion;
 }
 
-/** The world view is the traveller's picture, and stays free of names. */
-const LABELS_FROM = 1.5;
-/** Points across that a land must be to be worth a name. */
-const LEAST_SIZE = { country: 3, other: 9 };
-/** A speck is named from here if there is sea beside it. */
-const SPECKS_FROM = 3;
-/** From here a land is named even if its name must lie on its neighbours. */
-const ANYWAY_FROM = { speck: 12, larger: 48 };
 /** Points across. So large a land has better places for its name than a shore, or the view's edge. */
 const SPACIOUS = 180;
 const EDGE_ROOM = 16;
-
-function labelAt(
-  land: Land,
-  text: SetName,
-  at: Point,
-  side: number,
-  gap: number,
-  fromZoom: number,
-  inside = false,
-): Label {
-  const x = SIDES[side].x * (text.width / 2 + gap);
-  const y = SIDES[side].y * (text.height / 2 + gap);
-  const box = offset(
-    [-text.width / 2, -text.height / 2, text.width / 2, text.height / 2],
-    { x, y },
-  );
-  return { land, text, at, box, inside, fromZoom };
-}
-
-/** The labels that a land has room for at this zoom, best first, until one is accepted. */
-function firstLabel(
-  land: Land,
-  view: LabelView,
-  accept: (label: Label) => boolean,
-) {
-  const { camera } = view;
-  const texts = setName(nameIn(land, view.language), view.fontScale);
-  const hasDot = view.dotted.includes(land);
-  const gap = hasDot ? Math.ceil(DOT_RADIUS * dotScale(camera.zoom)) + 1 : 0;
-
-  for (const [
-    x,
-    y,
-    side,
-    longRoom,
-    squatRoom,
-    longInside,
-    squatInside,
-  ] of land.spots) {
-    // Off shore there is always room for large type, which would crowd out other names.
-    for (const text of side && camera.zoom < ANYWAY_FROM.speck
-      ? texts.slice(-1)
-      : texts) {
-      const squatness = clamp(
-        (text.height / text.width - LONG) / (SQUAT - LONG),
-        0,
-        1,
-      );
-      const zoomFor = (long: number, squat: number) =>
-        text.width / (long + (squat - long) * squatness);
-      const insideFrom = zoomFor(longInside, squatInside);
-      const inside = camera.zoom >= insideFrom;
-      const fromZoom = inside ? insideFrom : zoomFor(longRoom, squatRoom);
-      if (camera.zoom >= fromZoom) {
-        const label = labelAt(
-          land,
-          text,
-          nearestLap({ x, y }, camera),
-          side,
-          gap,
-          fromZoom,
-          inside,
-        );
-        if (accept(label)) {
-          return label;
-        }
-      }
-    }
-  }
-
-  const anywayFrom =
-    land === view.pinned ? 0 : ANYWAY_FROM[isSpeck(land) ? 'speck' : 'larger'];
-  return camera.zoom < anywayFrom
-    ? undefined
-    : SIDES.map((_, side) =>
-        labelAt(
-          land,
-          texts[texts.length - 1],
-          nearestLap(land.anchor, camera),
-          side,
-          gap,
-          anywayFrom,
-        ),
-      ).find(accept);
-}
-
-const isWorthNaming = (land: Land, zoom: number) =>
-  zoom >= LABELS_FROM &&
-  (isSpeck(land)
-    ? zoom >= (land.isCountry ? SPECKS_FROM : 2 * ANYWAY_FROM.speck)
-    : land.size * zoom >= LEAST_SIZE[land.isCountry ? 'country' : 'other']);
-
-/** A label's box, in points from the map's own corner. */
-export const placedBox = ({ box, at }: Label, zoom: number) =>
-  offset(box, { x: at.x * zoom, y: at.y * zoom });
 
 export function placeLabels(view: LabelView): Label[] {
   const { camera, stage, pinned, dotted } = view;
@@ -167,7 +47,7 @@ export function placeLabels(view: LabelView): Label[] {
     y: camera.y * zoom - stage.height / 2,
   };
   const clear = offset(grow(stage.clear, -1), corner);
-  const area = boxOnMap(camera, stage, [0, 0, stage.width, stage.height]);
+  const area = viewBox(camera, stage);
   const near = LANDS.filter(({ frame }) => {
     const middle = middleOf(frame);
     return overlaps(
