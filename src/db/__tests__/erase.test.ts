@@ -12,14 +12,17 @@ test.each(['WAL', 'PERSIST', 'TRUNCATE'])(
     for (let n = 0; n < 300; n++) {
       const note = 'secret '.repeat(1 + ((n * 7) % 39));
       const id = String(n % 200);
-      await repository.saveStamp({
-        id,
-        countryIso2: 'FR',
-        visitDate: '2020-01-01',
-        note,
-        createdAt: '',
-        updatedAt: '',
-      });
+      await repository.saveStamps([
+        {
+          id,
+          countryIso2: 'FR',
+          visitDate: '2020-01-01',
+          precision: 'day',
+          note,
+          createdAt: '',
+          updatedAt: '',
+        },
+      ]);
       if (n % 9 === 0) {
         await repository.deleteStamp(id);
       }
