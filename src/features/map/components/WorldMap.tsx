@@ -108,7 +108,7 @@ export function WorldMap(props: Props) {
           role="img"
           aria-label={props.summary}
           {...mapActions(moves, stage, props.labelOf)}
-          onStartShouldSetResponder={taps.notice}
+          onStartShouldSetResponderCapture={taps.notice}
           style={styles.surface}
         >
           <Layers
