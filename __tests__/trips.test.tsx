@@ -155,12 +155,18 @@ test("Cancel, Android's Back and an erase each end the selection", async () => {
   expect(bar()).toBeNull();
 
   const listen = jest.spyOn(BackHandler, 'addEventListener');
-  const android = jest.replaceProperty(Platform, 'OS', 'android');
-  await press('Select countries to stamp');
-  android.restore();
-  expect(bar()).toBeOnTheScreen();
-  act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  await restartApp();
+  const pressBack = () => act(async () => listen.mock.lastCall[1]());
+  await select('Japan');
+  expect(await pressBack()).toBe(true);
   expect(bar()).toBeNull();
+  expect(button('Select countries to stamp')).toBeOnTheScreen();
+  expect(await pressBack()).toBe(true);
+  await press('Stamp countries');
+  expect(await pressBack()).toBe(true);
+  expect(bar()).toBeNull();
+  // With nothing left to go back from, Android leaves the app.
+  expect(await pressBack()).toBe(false);
 
   await select('Japan');
   await openTab('Profile');
