@@ -45,6 +45,17 @@ test('a covered screen sits out a save, and has it when it is seen again', async
   expect(textOf('count-visited')).toBe('1');
 });
 
+test('the covered map sits out a selection, also when a sheet opens', async () => {
+  await openTab('Countries');
+  await press('Select countries to stamp');
+  await press(screen.getByTestId('country-AF'));
+  await press('Continue');
+  expect(screen.getAllByTestId('selection-bar', EVERYWHERE)).toHaveLength(1);
+  await press('Close');
+  await openTab('Map');
+  expect(textOf('selection-bar')).toMatch('1 selected');
+});
+
 test('an erase drops a search, and stays on Profile', async () => {
   await openTab('Countries');
   await type('Search countries', 'peru');

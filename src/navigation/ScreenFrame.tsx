@@ -48,7 +48,13 @@ export function ScreenFrame({ children }: { children: ReactElement }) {
   const uncovered = useUncovered();
   const navigatorInSight = useStore(useContext(SightContext));
   const inSight = focused || (uncovered && navigatorInSight);
-  const [sight] = useState(() => createStore(() => inSight));
+  const navigation = useNavigation();
+  const [sight] = useState(() => {
+    const store = createStore(() => inSight);
+    // The focus is known a render sooner, so a screen that gets it catches up in that one.
+    const getState = () => navigation.isFocused() || store.getState();
+    return { ...store, getState };
+  });
   useLayoutEffect(() => sight.setState(inSight), [sight, inSight]);
   return (
     <SightContext value={sight}>

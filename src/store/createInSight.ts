@@ -2,6 +2,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useRef,
   useSyncExternalStore,
 } from 'react';
 import { createStore } from 'zustand';
@@ -19,13 +20,18 @@ export function createInSight<State>(initial: () => State) {
     const sight = useContext(SightContext);
     const subscribe = useCallback(
       (onChange: () => void) => {
-        const tell = () => sight.getState() && onChange();
-        const stops = [store.subscribe(tell), sight.subscribe(tell)];
+        const stops = [store.subscribe(onChange), sight.subscribe(onChange)];
         return () => stops.forEach(stop => stop());
       },
       [sight],
     );
-    return useSyncExternalStore(subscribe, () => select(store.getState()));
+    const seen = useRef(store.getState());
+    return useSyncExternalStore(subscribe, () => {
+      if (sight.getState()) {
+        seen.current = store.getState();
+      }
+      return select(seen.current);
+    });
   }
   return Object.assign(useInSight, store);
 }
