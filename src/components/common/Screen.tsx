@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,10 +19,42 @@ interface Props {
   children: ReactNode;
 }
 
+const Header = memo((props: Pick<Props, 'title' | 'onBack' | 'actions'>) => {
+  const { title, onBack, actions } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.header,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      {onBack && (
+        <IconButton
+          label={t('common.back')}
+          icon={ChevronLeft}
+          onPress={onBack}
+        />
+      )}
+      <View style={[styles.title, !onBack && styles.rootTitle]}>
+        <Text
+          role="heading"
+          variant={onBack ? 'title' : 'tabTitle'}
+          color={onBack ? 'text' : 'primary'}
+        >
+          {title}
+        </Text>
+      </View>
+      {actions}
+    </View>
+  );
+});
+
 /** A header above a page, clear of the notch and the home bar. */
 export function Screen(props: Props) {
   const { title, onBack, actions, scrolls, scroller, children } = props;
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -30,25 +62,7 @@ export function Screen(props: Props) {
   const bottom = { paddingBottom: onBack ? insets.bottom : 0 };
   return (
     <View style={styles.screen}>
-      <View style={[styles.header, sides, { paddingTop: insets.top }]}>
-        {onBack && (
-          <IconButton
-            label={t('common.back')}
-            icon={ChevronLeft}
-            onPress={onBack}
-          />
-        )}
-        <View style={[styles.title, !onBack && styles.rootTitle]}>
-          <Text
-            role="heading"
-            variant={onBack ? 'title' : 'tabTitle'}
-            color={onBack ? 'text' : 'primary'}
-          >
-            {title}
-          </Text>
-        </View>
-        {actions}
-      </View>
+      <Header title={title} onBack={onBack} actions={actions} />
       <View style={[styles.body, sides, bottom]}>
         {scrolls ? (
           <ScrollView

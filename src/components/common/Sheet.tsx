@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -7,7 +7,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../theme/measures';
@@ -25,9 +25,28 @@ interface Props {
   children: ReactNode;
 }
 
+type HeaderProps = Pick<Props, 'title' | 'onClose'> & { gesture: PanGesture };
+
+const Header = memo(({ title, gesture, onClose }: HeaderProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <GestureDetector gesture={gesture}>
+      <View>
+        <View style={styles.grabber} />
+        <View style={styles.header}>
+          <Text role="heading" variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton label={t('common.close')} icon={X} onPress={onClose} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+});
+
 /** A panel at the bottom of a transparent modal screen, above the keyboard. */
 export function Sheet({ title, onClose, footer, children }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const drag = useDragToClose(onClose);
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -55,21 +74,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: bottom + space.m }, drag.style]}
       >
-        <GestureDetector gesture={drag.gesture}>
-          <View>
-            <View style={styles.grabber} />
-            <View style={styles.header}>
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton
-                label={t('common.close')}
-                icon={X}
-                onPress={onClose}
-              />
-            </View>
-          </View>
-        </GestureDetector>
+        <Header title={title} gesture={drag.gesture} onClose={onClose} />
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}

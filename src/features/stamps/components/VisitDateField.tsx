@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/ui/Chip';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 /** When a visit was: to the day, the month or the year. */
-export function VisitDateField(props: Props) {
+export const VisitDateField = memo((props: Props) => {
   const { value, problem, lastAdded, onChange } = props;
   const { t } = useTranslation();
   const [initial] = useState(value);
@@ -96,7 +96,7 @@ export function VisitDateField(props: Props) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   precisions: { maxWidth: '100%' },

@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useCallback, useEffect, useReducer, useState } from 'react';
 import {
   checkStamp,
   type Stamp,
@@ -39,7 +39,10 @@ export function useStampForm(stored?: Stamp, precision: Precision = 'day') {
     check,
     lastAdded,
     hasEdits: !isSameVisit(fields, initial) || fields.note !== initial.note,
-    onChange: (changes: Partial<StampFields>) =>
-      setFields(old => ({ ...old, ...changes })),
+    onChange: useCallback(
+      (changes: Partial<StampFields>) =>
+        setFields(old => ({ ...old, ...changes })),
+      [],
+    ),
   };
 }

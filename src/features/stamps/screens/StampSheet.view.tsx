@@ -1,6 +1,6 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LengthCounter } from '../../../components/common/LengthCounter';
@@ -39,13 +39,25 @@ interface Props {
 }
 
 export function StampSheetView(props: Props) {
-  const { codes, fields, check, busy, editing, onSaveAndNext } = props;
+  const { codes, fields, check, busy, editing, onChange, onSaveAndNext } =
+    props;
   const { t } = useTranslation();
   const language = useLanguage();
   const [initialNote] = useState(fields.note);
   const nameOf = (iso2: string) => nameIn(getCountry(iso2), language);
   const names = codes.map(nameOf).join(t('common.listSeparator'));
-  const change: Props['onChange'] = changes => busy || props.onChange(changes);
+  // The same from one render to the next, so that neither the note nor a save redraws the date.
+  const { visitDate, precision } = fields;
+  const date = useMemo(
+    () => ({ visitDate, precision }),
+    [visitDate, precision],
+  );
+  const busyNow = useRef(busy);
+  busyNow.current = busy;
+  const changeDate = useCallback(
+    (changes: Partial<VisitDate>) => busyNow.current || onChange(changes),
+    [onChange],
+  );
   const cannotSave = !check.valid || busy;
 
   return (
@@ -80,11 +92,11 @@ export function StampSheetView(props: Props) {
         </Text>
       )}
       <VisitDateField
-        value={fields}
+        value={date}
         problem={check.dateProblem}
         lastAdded={props.lastAdded}
         autoFocus={props.focusDate}
-        onChange={change}
+        onChange={changeDate}
       />
       <Text variant="label" style={styles.noteLabel}>
         {t('stamps.note')}
@@ -96,7 +108,7 @@ export function StampSheetView(props: Props) {
         placeholder={t('stamps.notePlaceholder')}
         defaultValue={initialNote}
         invalid={check.noteLength > NOTE_LIMIT}
-        onChangeText={note => props.onChange({ note })}
+        onChangeText={note => onChange({ note })}
         style={styles.note}
       />
       <LengthCounter length={check.noteLength} limit={NOTE_LIMIT} />
