@@ -10,6 +10,7 @@ import {
   restartApp,
   stampCountry,
   textsOfAll,
+  type,
   wait,
 } from '../test-support/app';
 import { documents } from '../test-support/nativeFiles';
@@ -269,4 +270,42 @@ test('a faulty file is refused with its cause, and nothing changes', async () =>
   }
   await wait();
   expect(everything()).toEqual(before);
+});
+
+describe("an edit's time", () => {
+  const withFranceEdited = (note, updatedAt) =>
+    edited(file =>
+      Object.assign(
+        file.stamps.find(stamp => stamp.countryIso2 === 'FR'),
+        { note, updatedAt },
+      ),
+    );
+  const note = () =>
+    disk.run("SELECT note FROM stamps WHERE countryIso2 = 'FR'")[0].note;
+
+  async function saveFrance(newNote?) {
+    await openCountry('FR');
+    await press(screen.getByTestId('stamp'));
+    if (newNote) {
+      await type('Note', newNote);
+    }
+    await press('Save');
+    await press('Back');
+  }
+
+  test('is not moved by a Save that changes nothing, so an edit from another phone still wins', async () => {
+    await restore(withFranceEdited('Paris', '2026-01-01T00:00:00Z'));
+    await saveFrance();
+    await restore(withFranceEdited('Paris, with Ana', '2026-02-01T00:00:00Z'));
+    expect(note()).toBe('Paris, with Ana');
+  });
+
+  test('is after that of what it replaced, even by a clock that is behind', async () => {
+    const ahead = withFranceEdited('Paris', '2026-12-01T00:00:00Z');
+    await restore(ahead);
+    await saveFrance('Lyon');
+    await choose(ahead);
+    expectText('Nothing to add');
+    expect(note()).toBe('Lyon');
+  });
 });

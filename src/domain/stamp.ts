@@ -1,4 +1,9 @@
-import { findDateProblem, firstDayOf, type VisitDate } from './dates';
+import {
+  findDateProblem,
+  firstDayOf,
+  isSameVisit,
+  type VisitDate,
+} from './dates';
 import { countCodePoints, tidy } from './text';
 
 /** In code points. */
@@ -28,6 +33,26 @@ export interface StampFilter {
 /** What the traveller types. The date keeps its day until it is saved, whatever the precision. */
 export interface StampFields extends VisitDate {
   note: string;
+}
+
+/**
+ * When a stamp was last edited, once it is saved as `next`. A restore keeps the later of two
+ * copies, so saving no change must not count, and an edit must outdate what it replaces
+ * even if this clock is behind.
+ */
+export function editTime(
+  stored: Stamp,
+  next: Omit<Stamp, 'createdAt' | 'updatedAt'>,
+  now: Date,
+) {
+  const unchanged =
+    next.countryIso2 === stored.countryIso2 &&
+    next.note === stored.note &&
+    isSameVisit(next, stored);
+  const justAfter = new Date(Date.parse(stored.updatedAt) + 1);
+  return unchanged
+    ? stored.updatedAt
+    : (justAfter > now ? justAfter : now).toISOString();
 }
 
 /**

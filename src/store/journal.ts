@@ -4,6 +4,7 @@ import type { Overview } from '../db/sqlite/journalTables';
 import { firstDayOf } from '../domain/dates';
 import {
   checkStamp,
+  editTime,
   type Stamp,
   type StampFields,
   type WishItem,
@@ -92,15 +93,20 @@ export async function saveStamps(
   }
   const codes = targets.map(target => target.countryIso2);
   const { statuses } = useJournal.getState();
-  const now = new Date().toISOString();
-  const stamps = targets.map(target => ({
-    ...target,
-    visitDate: firstDayOf(fields),
-    precision: fields.precision,
-    note: tidy(fields.note) || null,
-    createdAt: now,
-    updatedAt: now,
-  }));
+  const now = new Date();
+  const stamps = targets.map(target => {
+    const stamp = {
+      ...target,
+      visitDate: firstDayOf(fields),
+      precision: fields.precision,
+      note: tidy(fields.note) || null,
+      createdAt: now.toISOString(),
+    };
+    return {
+      ...stamp,
+      updatedAt: stored ? editTime(stored, stamp, now) : stamp.createdAt,
+    };
+  });
   const saved = await commit(
     () => repository.saveStamps(stamps),
     () => reloadCountries(stored ? [...codes, stored.countryIso2] : codes),
