@@ -1,5 +1,4 @@
 // A visit date is a calendar string, YYYY-MM-DD, and never an instant.
-import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 export const EARLIEST_DATE = '1900-01-01';
@@ -20,11 +19,20 @@ export const toPickerInstant = (date: string) => parseISO(`${date}T12:00:00Z`);
 export const fromPickerInstant = (instant: Date) =>
   instant.toISOString().slice(0, 10);
 
+/** A day that the calendar has. Plain arithmetic, since it runs on every stamp read. */
+export function isDate(value: unknown) {
+  if (typeof value !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(value)) {
+    return false;
+  }
+  const [year, month, day] = value.split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
+}
+
 export function findDateProblem(
   date: string,
   today: string,
 ): DateProblem | null {
-  if (!/^\d{4}-\d\d-\d\d$/.test(date) || !isValid(toPickerInstant(date))) {
+  if (!isDate(date)) {
     return 'notADate';
   }
   if (date < EARLIEST_DATE) {

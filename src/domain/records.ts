@@ -7,7 +7,7 @@ import {
   type Conversation,
   type Message,
 } from './chat';
-import { PRECISIONS } from './dates';
+import { isDate, PRECISIONS } from './dates';
 import type { Stamp, WishItem } from './stamp';
 
 export type Check = (value: unknown, row: unknown) => boolean;
@@ -26,15 +26,6 @@ export const orNull =
 
 const isCountryCode = (value: unknown) =>
   isText(value) && findCountry(value) !== undefined;
-
-/** A day that the calendar has. Plain arithmetic, since it runs on every stamp read. */
-export function isDate(value: unknown) {
-  if (!isText(value) || !/^\d{4}-\d\d-\d\d$/.test(value)) {
-    return false;
-  }
-  const [year, month, day] = value.split('-').map(Number);
-  return new Date(Date.UTC(year, month - 1, day)).getUTCMonth() === month - 1;
-}
 
 /** ISO 8601, with its zone. */
 export const isTime = (value: unknown) =>

@@ -5,10 +5,9 @@ import {
   type Conversation,
   type Message,
 } from '../chat';
-import { EARLIEST_DATE, firstDayOf } from '../dates';
+import { EARLIEST_DATE, firstDayOf, isDate } from '../dates';
 import {
   CONVERSATION,
-  isDate,
   isText,
   isTime,
   MESSAGE,
