@@ -90,6 +90,21 @@ test.each([
     '- **簽證：**免簽，持**「護照」**入境',
     '• 簽證：免簽，持「護照」入境',
   ],
+  [
+    'other Chinese emphasis beside punctuation',
+    '***重要：***带现金，__注意：__带护照',
+    '重要：带现金，注意：带护照',
+  ],
+  [
+    'headings that lack their space',
+    '##签证\n免签\n###1. Lima',
+    '签证\n\n免签\n\n1. Lima',
+  ],
+  [
+    'a fence of Markdown',
+    'Plan:\n```markdown\n## Day 1\n- **Kyoto**\n```',
+    'Plan:\n\nDay 1\n\n• Kyoto',
+  ],
   ['bold that never closes', 'Go in **May', 'Go in May'],
   ['entities and escapes', 'B&amp;B for \\$20', 'B&B for $20'],
   ['a product', '2*50*3 soles', '2×50×3 soles'],
@@ -102,6 +117,8 @@ test.each([
   '-5 °C to 10~15 °C, for <18s & over-65s. #1 tip: write <your name>.',
   'See https://a.test/entry_rules_2027?a=1&b=2',
   '[Note]: cash',
+  'A 3*** hotel, or a 3*** inn. Name: ______ Room: __',
+  '#1 is Fuji.\n#travel',
   '1.5 million visit.\n\n2027. A good year.',
 ])('plain text stays as it is: %j', async text => {
   expect(await shown(replies(text))).toBe(text);

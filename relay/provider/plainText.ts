@@ -6,6 +6,10 @@ const markdown = new MarkdownIt().disable(['code', 'reference']);
 // Bold that the parser leaves: cut off by the output cap, or closed after
 // punctuation and before a letter, as Chinese does in **簽證：**免簽.
 const STRAY_BOLD = /(?<!\*)\*\*(?!\*)/g;
+/** Its rarer kin go only in pairs, since a hotel has *** and a form has __. */
+const STRAY_PAIR = /(?<![\d*_])(\*{3}|__)([^\s*_][^*_]*)(?<!\s)\1/g;
+/** Chinese often has no space after a heading's marks. One # is a number or a tag. */
+const TIGHT_HEADING = /^#{2,6}(?=[^#\s])/gm;
 /** In 2*50*3 the stars multiply, and read as emphasis would leave 2503. */
 const TIMES = /(?<=\d)\*(?=\d)/g;
 
@@ -20,14 +24,17 @@ function inlineText(tokens: Token[]) {
     } else if (token.type === 'link_close') {
       text += text.endsWith(address) ? '' : ` (${address})`;
     } else {
-      text += token.content.replace(STRAY_BOLD, '').replace(/<br ?\/?>/g, '\n');
+      text += token.content
+        .replace(STRAY_PAIR, '$2')
+        .replace(STRAY_BOLD, '')
+        .replace(/<br ?\/?>/g, '\n');
     }
   }
   return text;
 }
 
 /** Keeps paragraphs, lists with their numbers, table rows and links' addresses. */
-export function plainText(source: string) {
+export function plainText(source: string): string {
   let text = '';
   /** What separates the next words from those before, and the list marker before them. */
   let gap = '';
@@ -42,7 +49,8 @@ export function plainText(source: string) {
     gap = '\n';
   }
 
-  for (const token of markdown.parse(source.replace(TIMES, '×'), {})) {
+  const mended = source.replace(TIMES, '×').replace(TIGHT_HEADING, '$& ');
+  for (const token of markdown.parse(mended, {})) {
     if (token.level === 0 && token.nesting >= 0) {
       gap = '\n\n';
     }
@@ -55,7 +63,8 @@ export function plainText(source: string) {
     } else if (token.type === 'inline') {
       write(inlineText(token.children ?? []));
     } else if (token.type === 'fence') {
-      write(token.content.trimEnd());
+      const isMarkdown = /^(markdown|md)$/i.test(token.info.trim());
+      write(isMarkdown ? plainText(token.content) : token.content.trimEnd());
     } else if (token.type === 'th_close' || token.type === 'td_close') {
       gap = ' · ';
     } else if (token.type === 'tr_close') {
