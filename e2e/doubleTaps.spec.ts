@@ -174,3 +174,22 @@ for (const [column, language] of LANGUAGES.entries()) {
     }
   });
 }
+
+test('a double tap selects no label, in what it presses or in what that uncovers', async ({
+  page,
+}) => {
+  const selected = () => page.evaluate(() => String(getSelection()));
+  await page.goto('/countries');
+  await button(page, 'Select countries to stamp').tap();
+  await page.getByTestId('country-AL').tap();
+  await button(page, 'Continue').tap();
+  await doubleTap(
+    page,
+    await middleOf(button(page, 'Save and add another trip')),
+    250,
+  );
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await selected()).toBe('');
+  await page.getByRole('tab', { name: 'Stats' }).getByText('Stats').dblclick();
+  expect(await selected()).toBe('');
+});

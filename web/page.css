@@ -74,3 +74,11 @@ html:not([lang='zh-Hans']) #sign [lang='zh-Hans'] {
 textarea {
   field-sizing: content;
 }
+
+/* A double tap would select a control's label, which a phone never does. */
+button,
+[role='tab'],
+[role='checkbox'] {
+  -webkit-user-select: none;
+  user-select: none;
+}
