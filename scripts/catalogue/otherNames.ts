@@ -10,6 +10,7 @@ export const OTHER_NAMES: Record<string, string[]> = {
     'Zaire',
     '民主刚果',
   ],
+  CF: ['CAR'],
   CG: ['Republic of Congo'],
   CN: ['PRC', "People's Republic of China", '中国大陆'],
   DE: ['Deutschland'],

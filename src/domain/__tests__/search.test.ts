@@ -17,6 +17,7 @@ test.each([
   ['turkiye', 'TR'],
   ['TÜRKİYE', 'TR'],
   ['Holland', 'NL'],
+  ['CAR', 'CF'],
   ['the netherlands', 'NL'],
   ['Ivory Coast', 'CI'],
   ["cote d'ivoire", 'CI'],
