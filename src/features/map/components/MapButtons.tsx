@@ -41,8 +41,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: space.s,
     paddingHorizontal: space.m,
-    paddingTop: space.s,
-    paddingBottom: 13,
+    paddingTop: 5,
+    paddingBottom: space.m,
     pointerEvents: 'box-none',
   },
   button: {

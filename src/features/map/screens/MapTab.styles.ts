@@ -25,6 +25,7 @@ export const useStyles = themedStyles(palette => ({
   legend: {
     alignItems: 'flex-start',
     paddingHorizontal: space.m,
+    paddingBottom: space.xs,
     pointerEvents: 'none',
   },
 }));
