@@ -94,7 +94,12 @@ const useStyles = themedStyles(palette => {
       paddingHorizontal: space.m,
       backgroundColor: palette.scrim,
     },
-    aboveLine: { flexGrow: 1, flexShrink: 1, flexBasis: 330, justifyContent: 'flex-end' },
+    aboveLine: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 330,
+      justifyContent: 'flex-end',
+    },
     // The pieces overlap, so that no seam shows between them.
     belowLine: { flexGrow: 1, flexBasis: 130, marginTop: -1 },
     top: {
