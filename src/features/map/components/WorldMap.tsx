@@ -116,7 +116,7 @@ export function WorldMap(props: Props) {
             view={stage}
             scene={scene}
             marks={marks}
-            outlined={touched?.land ?? pinned}
+            outlined={touched?.land ?? props.shown}
             earned={earned}
           />
         </View>
