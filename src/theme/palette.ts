@@ -21,7 +21,7 @@ const light = {
   mapUnexplored: '#E7E9EC',
   mapOtherLand: '#FBFCFD',
   mapSelected: '#34D399',
-  mapSea: '#B9DAF5',
+  mapSea: '#A3CDF1',
   mapBorder: '#9FAABB',
   mapHalo: '#F3F8FE',
 };

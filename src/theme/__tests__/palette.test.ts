@@ -20,10 +20,19 @@ const TEXT_ON_GROUND = [
   ['wishText', 'card'],
 ];
 
-test.each(['light', 'dark'])('text keeps 4.5:1 in the %s theme', scheme => {
-  const tooFaint = TEXT_ON_GROUND.filter(pair => {
-    const [a, b] = pair.map(name => luminance(palettes[scheme][name]));
-    return Math.max(a / b, b / a) < 4.5;
+function contrast(scheme, pair) {
+  const [a, b] = pair.map(name => luminance(palettes[scheme][name]));
+  return Math.max(a / b, b / a);
+}
+
+describe.each(['light', 'dark'])('in the %s theme', scheme => {
+  test('text keeps 4.5:1', () => {
+    expect(TEXT_ON_GROUND.filter(pair => contrast(scheme, pair) < 4.5)).toEqual(
+      [],
+    );
   });
-  expect(tooFaint).toEqual([]);
+
+  test('an unexplored island stands out from the sea, though no shore is stroked', () => {
+    expect(contrast(scheme, ['mapUnexplored', 'mapSea'])).toBeGreaterThan(1.35);
+  });
 });
