@@ -13,7 +13,7 @@ const ROWS = 7;
 /** How many of its places a land is offered. */
 const TRIES = 4;
 
-/** Gives a land's places for a name, the nearest to the middle of its part of the view first. */
+/** Gives a land's places for a name, near the middle of its part of the view. Those wholly on it come first. */
 export function findRoomInView(camera: Camera, stage: Stage) {
   const { zoom } = camera;
   const [left, top, right, bottom] = stage.clear;
@@ -63,6 +63,7 @@ export function findRoomInView(camera: Camera, stage: Stage) {
                 inside: corners.every(holder => holder === land),
               },
             ];
-      });
+      })
+      .sort((a, b) => +b.inside - +a.inside);
   };
 }

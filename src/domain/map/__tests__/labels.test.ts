@@ -100,11 +100,17 @@ describe.each(LANGUAGES)('in %s', language => {
     ['BR', 15, -68, 12],
     ['RU', 62, 140, 128],
     ['CA', 52, -75, 90],
-  ])('%s is named where it fills much of the view', (code, lat, lng, zoom) => {
-    expect(namedAt(cameraFor({ place: { lat, lng }, zoom }, phone))).toContain(
-      code,
-    );
-  });
+  ])(
+    '%s is named inland where it fills much of the view',
+    (code, lat, lng, zoom) => {
+      const { labels } = markersAt(
+        cameraFor({ place: { lat, lng }, zoom }, phone),
+      );
+      expect(labels.find(({ land }) => land.code === code)).toMatchObject({
+        inside: true,
+      });
+    },
+  );
 
   test.each([
     ['EU', phone, 22, ['IT']],
