@@ -18,3 +18,7 @@ export const tileSize = (level: number) => (level % 2 ? 138 : 195);
 
 export const zoomOf = (level: number) =>
   tileSize(level) / sideAt(depthOf(level));
+
+/** Points. A line of one pixel draws several times faster than any wider one, and far out there are many borders. */
+export const borderWidth = (level: number, pixelsToAPoint: number) =>
+  level < 7 ? Math.min(0.5, 1 / pixelsToAPoint) : 0.9;

@@ -1,13 +1,11 @@
 import { PixelRatio } from 'react-native';
 import { Path } from 'react-native-svg';
 import type { Drawing } from '../../../domain/map/drawing';
+import { borderWidth } from '../../../domain/map/levels';
 import { usePalette } from '../../../theme/ThemeProvider';
 import { FILL, toneOf, type Marks, type Tone } from './colors';
 
 const TONES = Object.keys(FILL) as Tone[];
-/** Points. A line of one pixel draws several times faster than any wider one, and far out there are many borders. */
-const borderWidth = (level: number) =>
-  level < 7 ? Math.min(0.5, 1 / PixelRatio.get()) : 0.9;
 const SELECTED_OUTLINE = 1;
 
 /** A tile's shapes in as few paths as there are colours, since each is a native view. */
@@ -48,7 +46,9 @@ export function TilePaths({
           // Not `fill="none"`, with which iOS outlines the line and clips to that.
           fillOpacity={0}
           stroke={palette.mapBorder}
-          strokeWidth={borderWidth(drawing.level) * stepsToAPoint}
+          strokeWidth={
+            borderWidth(drawing.level, PixelRatio.get()) * stepsToAPoint
+          }
           strokeLinejoin="bevel"
         />
       )}
