@@ -1,8 +1,11 @@
+import { sqliteWorker } from '../src/db/browser/sqliteWorker.web';
 import { startApp } from '../src/store/lifecycle';
 
-// First, so that the database opens while the screens' code is still loading.
+// The database opens while the screens' code runs. A worker cannot start while this thread is busy.
 void startApp();
-import('./runApp').then(
-  () => document.getElementById('sign')?.remove(),
-  () => document.documentElement.classList.add('failed'),
-);
+sqliteWorker()
+  .started.then(() => import('./runApp'))
+  .then(
+    () => document.getElementById('sign')?.remove(),
+    () => document.documentElement.classList.add('failed'),
+  );

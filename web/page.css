@@ -59,6 +59,8 @@ body {
 }
 @keyframes unseen {
   from {
+    /* Or its fonts would be loaded ahead of the app's code. */
+    content-visibility: hidden;
     visibility: hidden;
   }
 }

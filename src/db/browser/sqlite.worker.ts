@@ -4,6 +4,7 @@ import { openSqliteRepository } from '../sqlite/openSqliteRepository';
 import { deleteFile, openDriver, readFile } from './driver.worker';
 
 const api = {
+  ping() {},
   /** Gives the problem as a word, since an error loses its class on the way. */
   async open() {
     try {

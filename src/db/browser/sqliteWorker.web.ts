@@ -5,11 +5,15 @@ function start() {
   const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
     type: 'module',
   });
+  const sqlite = wrap<SqliteWorker>(worker);
+  const notFetched = new Promise<'download'>(resolve => {
+    worker.onerror = () => resolve('download');
+  });
   return {
-    sqlite: wrap<SqliteWorker>(worker),
-    notFetched: new Promise<'download'>(resolve => {
-      worker.onerror = () => resolve('download');
-    }),
+    sqlite,
+    notFetched,
+    /** Resolves once the worker runs, or cannot. */
+    started: Promise.race([sqlite.ping(), notFetched]),
     end() {
       worker.terminate();
       running = undefined;
