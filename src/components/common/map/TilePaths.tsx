@@ -1,9 +1,13 @@
+import { memo } from 'react';
 import { PixelRatio } from 'react-native';
-import { Path } from 'react-native-svg';
+import { Path as SvgPath } from 'react-native-svg';
 import type { Drawing } from '../../../domain/map/drawing';
 import { borderWidth } from '../../../domain/map/levels';
 import { usePalette } from '../../../theme/ThemeProvider';
 import { FILL, toneOf, type Marks, type Tone } from './colors';
+
+// A stamp changes two of a tile's paths.
+const Path = memo(SvgPath);
 
 const TONES = Object.keys(FILL) as Tone[];
 const SELECTED_OUTLINE = 1;
