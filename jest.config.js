@@ -25,10 +25,6 @@ module.exports = {
       transformIgnorePatterns: [
         `node_modules/(?!(${untranspiled.join('|')})/)`,
       ],
-      moduleNameMapper: {
-        '^react-native-gesture-handler/ReanimatedSwipeable$':
-          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-      },
     },
     '<rootDir>/relay/jest.config.js',
   ],
