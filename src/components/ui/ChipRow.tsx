@@ -5,9 +5,8 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
-// With React Native's own, a touch on the row can reach a gesture beneath it on Android.
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView as GestureScrollView } from 'react-native-gesture-handler';
 import { space } from '../../theme/measures';
 import { useSidewaysWheel } from './useSidewaysWheel';
 
@@ -16,12 +15,16 @@ interface Props {
   label: string;
   /** Wrap onto more lines. Otherwise the row scrolls, from edge to edge. */
   wrap?: boolean;
+  /** Lies over the map. */
+  floating?: boolean;
   /** A chip to scroll into view, whenever `key` changes. */
   inView?: { chip: RefObject<View | null>; key: unknown };
   children: ReactNode;
 }
 
-function ScrollingRow({ label, inView, children }: Props) {
+function ScrollingRow({ label, floating, inView, children }: Props) {
+  // Slower to set up, but without it a touch on the row can reach the map's gesture on Android.
+  const Scroller = floating ? GestureScrollView : ScrollView;
   const { chip, key } = inView ?? {};
   const scroller = useRef<ScrollView>(null);
   const row = useRef<View>(null);
@@ -42,7 +45,7 @@ function ScrollingRow({ label, inView, children }: Props) {
   useEffect(reveal, [reveal, key]);
 
   return (
-    <ScrollView
+    <Scroller
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -58,7 +61,7 @@ function ScrollingRow({ label, inView, children }: Props) {
       <View ref={row} role="group" aria-label={label} style={styles.line}>
         {children}
       </View>
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -21,6 +21,7 @@ export function ChoiceChips<T extends string>(props: Props<T>) {
     <ChipRow
       label={props.label}
       wrap={props.wrap}
+      floating={props.floating}
       inView={{ chip: chosenChip, key: props.chosen }}
     >
       {props.options.map(option => (
