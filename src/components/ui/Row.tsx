@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, size, space } from '../../theme/measures';
 import { themedStyles } from '../../theme/themedStyles';
+import { Chevron } from './Chevron';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -13,6 +14,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   detail?: string | null;
   leading?: ReactNode;
   trailing?: ReactNode;
+  chevron?: boolean;
 }
 
 /** A card in a list that opens something. */
@@ -21,6 +23,7 @@ export function Row({
   detail,
   leading,
   trailing,
+  chevron,
   style,
   ...rest
 }: Props) {
@@ -48,6 +51,7 @@ export function Row({
       ) : (
         texts
       )}
+      {chevron && <Chevron />}
     </Touchable>
   );
 }

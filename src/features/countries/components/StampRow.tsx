@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { Chevron } from '../../../components/ui/Chevron';
 import { Row } from '../../../components/ui/Row';
 import type { Stamp } from '../../../domain/stamp';
 import { formatVisit } from '../../../i18n/formatDate';
@@ -19,7 +18,7 @@ export const StampRow = memo(({ stamp, t, onEdit, onDelete }: Props) => {
       testID="stamp"
       title={formatVisit(t, stamp)}
       detail={stamp.note}
-      trailing={<Chevron />}
+      chevron
       onPress={() => onEdit(stamp)}
       accessibilityHint={t('stamps.edit')}
       accessibilityActions={[{ name: 'delete', label: t('stamps.delete') }]}

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { Flag } from '../../../components/common/Flag';
-import { Chevron } from '../../../components/ui/Chevron';
 import { Row } from '../../../components/ui/Row';
 import type { Country } from '../../../domain/catalogue';
 
@@ -19,7 +18,7 @@ export const JournalRow = memo(
       leading={<Flag country={country} />}
       title={name}
       detail={note ? `${date}\n${note}` : date}
-      trailing={<Chevron />}
+      chevron
       onPress={() => onOpen(country.iso2)}
     />
   ),

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Flag } from '../../../components/common/Flag';
-import { Chevron } from '../../../components/ui/Chevron';
 import { Row } from '../../../components/ui/Row';
 import { getCountry } from '../../../domain/catalogue';
 import { nameIn } from '../../../domain/language';
@@ -24,7 +23,7 @@ export const RecentStamps = memo(({ stamps, onOpenCountry }: Props) => {
       leading={<Flag country={getCountry(stamp.countryIso2)} />}
       title={nameIn(getCountry(stamp.countryIso2), language)}
       detail={formatVisit(t, stamp)}
-      trailing={<Chevron />}
+      chevron
       onPress={() => onOpenCountry(stamp.countryIso2)}
     />
   ));

@@ -6,7 +6,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { FirstStampPrompt } from '../../../components/common/FirstStampPrompt';
 import { Screen } from '../../../components/common/Screen';
 import { Button } from '../../../components/ui/Button';
-import { Chevron } from '../../../components/ui/Chevron';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
@@ -82,7 +81,7 @@ export function ProfileTabView(props: Props) {
           <>
             <Row
               title={t('journal.title')}
-              trailing={<Chevron />}
+              chevron
               onPress={() => props.onAllStamps()}
             />
             <SectionTitle title={t('profile.recent')} />
@@ -99,21 +98,17 @@ export function ProfileTabView(props: Props) {
       <LookSettings settings={props.settings} onChange={props.onSettings} />
       <Row
         title={t('backup.save')}
-        trailing={<Chevron />}
+        chevron
         disabled={props.busy}
         onPress={props.onSaveBackup}
       />
       <Row
         title={t('backup.restore')}
-        trailing={<Chevron />}
+        chevron
         disabled={props.busy}
         onPress={props.onRestoreBackup}
       />
-      <Row
-        title={t('credits.title')}
-        trailing={<Chevron />}
-        onPress={props.onCredits}
-      />
+      <Row title={t('credits.title')} chevron onPress={props.onCredits} />
       <Button
         kind="dangerOutline"
         label={t('profile.erase')}
