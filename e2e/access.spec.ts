@@ -12,7 +12,8 @@ for (const theme of ['light', 'dark']) {
   }) => {
     await openWith(page, { ...TRAVELLER, theme });
     await visitEveryScreen(page, 'en', async screen => {
-      // A dialog fades in, and is faint until it has.
+      // A dialog fades in. Until it has, it is faint and react-native-web gives it no role.
+      await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
       await page.evaluate(() =>
         Promise.allSettled(document.getAnimations().map(each => each.finished)),
       );

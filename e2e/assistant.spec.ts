@@ -98,7 +98,8 @@ test.describe('a long chat', () => {
           .getByTestId(/^message-/)
           .filter({ hasText: text })
           .boundingBox();
-        return Math.round(bubble.y - list.y);
+        // Neither has a box while History still covers the chat.
+        return list && bubble && Math.round(bubble.y - list.y);
       })
       .toBe(16);
 
